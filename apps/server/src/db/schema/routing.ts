@@ -1,0 +1,3 @@
+export interface RoutingTables {
+  away_members: { uid: string; workspaceId: string; since: string };
+}

@@ -1,0 +1,14 @@
+import type { Feature } from '../../desk/feature';
+import { mailRoutes, mountRawMail } from './routes';
+import { sampleMail } from './sample';
+
+export { blockSender, isBlocked, unblockIfSince } from './blocked-senders';
+export { copiedIn, idsToCite, ticketSubject } from './add-mail';
+export { addToLedger, findByFingerprint } from './ledger';
+export type { PreparedMail } from './reading/prepare-mail';
+export { senderOf } from './take-in';
+export { findThread, rememberThread } from './threads';
+export { keepAndRead, mailsAtOnce, receiveMail, takeInAll, type Incoming } from './receive-mail';
+export type { Arrival } from './take-in';
+
+export const mail: Feature = { routes: mailRoutes, mount: mountRawMail, sample: sampleMail };

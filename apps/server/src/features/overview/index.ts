@@ -1,0 +1,4 @@
+import type { Feature } from '../../desk/feature';
+import { overviewRoutes } from './routes';
+
+export const overview: Feature = { routes: overviewRoutes };

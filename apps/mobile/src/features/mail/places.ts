@@ -1,0 +1,4 @@
+import type { Place } from '../../navigation/place';
+
+export const signaturePlace: Place = { name: 'Signature', path: 'settings/signature' };
+export const mailboxSection = 'mailbox';

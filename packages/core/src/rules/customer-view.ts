@@ -11,9 +11,8 @@ export type CustomerVisibleItem = TimelineItem & { readonly [cleared]: true };
  * It lists what is allowed, so a new kind starts hidden.
  */
 export function visibleToReaderOf(ticketIds: string[], item: TimelineItem): item is CustomerVisibleItem {
-  return (
-    (item.kind === 'customer_message' || item.kind === 'agent_reply') && ticketIds.includes(sentTo(item))
-  );
+  const isMessage = item.kind === 'customer_message' || item.kind === 'agent_reply';
+  return isMessage && !item.envelope?.withoutContact && ticketIds.includes(sentTo(item));
 }
 
 /** For the customer of the item's own ticket. */

@@ -10,9 +10,11 @@ const leakLimits = { passage: 30, shortestNote: 8 };
 export interface Leak {
   passage: string;
   authorName: string;
+  /** They are from a mail that the customer did not get, and not from a note. */
+  inMail?: true;
 }
 
-type Source = Pick<TimelineItem, 'authorName' | 'bodyHtml'>;
+type Source = Pick<TimelineItem, 'authorName' | 'bodyHtml'> & Partial<Pick<TimelineItem, 'kind'>>;
 
 /**
  * The first passage that a reply shares with an internal note or a resolution note, ignoring case,
@@ -30,17 +32,17 @@ export function leakIn(
 
   const internal = timeline.filter((item) => !visibleToCustomer(item));
   const notes = [
-    ...[...internal, ...unsentNotes].map(({ authorName, bodyHtml }) => ({
-      authorName,
+    ...[...internal, ...unsentNotes].map(({ authorName, bodyHtml, kind }) => ({
+      source: { authorName, ...(kind === 'customer_message' && { inMail: true as const }) },
       text: plainText(bodyHtml),
     })),
-    ...internal.map(({ authorName, event }) => ({ authorName, text: event?.note ?? '' })),
+    ...internal.map(({ authorName, event }) => ({ source: { authorName }, text: event?.note ?? '' })),
   ];
-  for (const { authorName, text } of notes) {
+  for (const { source, text } of notes) {
     const note = lettersOf(text).text;
     const span =
       note.length < leakLimits.passage ? wholeIn(reply.text, note, shown) : sharedIn(reply.text, note, fresh);
-    if (span) return { authorName, passage: reply.original(span) };
+    if (span) return { ...source, passage: reply.original(span) };
   }
   return undefined;
 }

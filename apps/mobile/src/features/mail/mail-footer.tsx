@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { emailKey } from '@desk/core/model/fields';
@@ -23,6 +24,9 @@ export function MailFooter({ ticket, item }: Slots['itemFooter']): ReactNode {
   return (
     <>
       {envelope.newParticipant && <NewParticipant ticket={ticket} address={envelope.from} />}
+      {envelope.withoutContact && item.kind === 'customer_message' && (
+        <Notice tone="warning" icon={Lock} message="The customer did not get this mail, and cannot see it" />
+      )}
       <Origin envelope={envelope} mailId={envelope.mailId} />
     </>
   );

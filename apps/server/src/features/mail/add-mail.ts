@@ -9,6 +9,7 @@ import { createContact, findContactByEmail } from '../contacts';
 import { deliverToTicket, survivorOf } from '../merges';
 import { isOwnAddress, joinConversation, participantsOf } from '../outgoing-mail';
 import { createTicketFromMessage, type StoredTicket } from '../tickets';
+import { copiedIn, envelopeOf } from './people';
 import { isTypedInto } from './quotes/typed-into';
 import type { MailFacts, Person } from './reading/parse-mail';
 import type { PreparedMail } from './reading/prepare-mail';
@@ -39,15 +40,19 @@ export async function addMail(
   const isUnknown =
     survivor && isRedirected ? !(await isParticipant(write, survivor, from.address)) : isNewcomer;
   const unfolds = thread && quotedHtml && (await isTypedInto(write, thread, quotedHtml));
-  const { to, cc, subject } = facts;
   const message = {
     id: newId(),
     author: { id: contact.id, name: contact.name },
     ...(unfolds ? { bodyHtml: bodyHtml + quotedHtml, quotedHtml: null } : { bodyHtml, quotedHtml }),
-    envelope: { from: from.address, to, cc, subject, mailId, ...(isUnknown && { newParticipant: true }) },
+    envelope: envelopeOf(facts, {
+      from: from.address,
+      mailId,
+      contact: (thread?.contact ?? contact).email,
+      isNewcomer: isUnknown,
+    }),
   };
   const request = {
-    subject: ticketSubject(subject),
+    subject: ticketSubject(facts.subject),
     contactId: contact.id,
   };
   const ticket = thread
@@ -68,19 +73,6 @@ export async function addMail(
     });
   }
   return { ticket, outcome: thread?.id === home.id ? 'appended' : 'created' };
-}
-
-export function copiedIn(
-  { to, cc, replyTo, isBulk }: MailFacts,
-  isOwn: (address: string) => boolean,
-): string[] {
-  const recipients = [...to, ...cc];
-  // When none is an address of ours, the first is taken for an alias that forwards to us.
-  const alias = recipients.some(isOwn) ? undefined : recipients[0];
-  const answerTo = replyTo.map(({ address }) => address).filter((address) => !recipients.includes(address));
-  return [...answerTo, ...(isBulk ? [] : recipients)].filter(
-    (address) => address !== alias && !isOwn(address),
-  );
 }
 
 export function ticketSubject(given: string): string {

@@ -3,10 +3,10 @@ import { mailRoutes, mountRawMail } from './routes';
 import { sampleMail } from './sample';
 
 export { blockSender, isBlocked, unblockIfSince } from './blocked-senders';
-export { copiedIn, idsToCite, ticketSubject } from './add-mail';
+export { idsToCite, ticketSubject } from './add-mail';
 export { addToLedger, findByFingerprint } from './ledger';
 export type { PreparedMail } from './reading/prepare-mail';
-export { senderOf } from './take-in';
+export { copiedIn, envelopeOf, isAmong, senderOf } from './people';
 export { findThread, rememberThread } from './threads';
 export { keepAndRead, mailsAtOnce, receiveMail, takeInAll, type Incoming } from './receive-mail';
 export type { Arrival } from './take-in';

@@ -287,6 +287,15 @@ describe('a mail that is set aside', () => {
     expect((await (await mailDesk()).receive(rawMail(headers))).outcome).toBe('created');
   });
 
+  it('is not a first mail that asks about automatic replies', async () => {
+    const test = await mailDesk();
+    const outcomeOf = async (text) =>
+      (await test.receive(rawMail({ Subject: 'Automatic reply: off' }, text))).outcome;
+    expect(await outcomeOf('Mine is not sent any more. Can you help?')).toBe('created');
+    expect(await outcomeOf('Back on Monday.')).toBe('auto_reply');
+    expect(await outcomeOf('I am out of the office. Is it urgent? Call Kim.')).toBe('auto_reply');
+  });
+
   it('is listed with its reason, hidden from agents, and recovered once', async () => {
     const test = await mailDesk();
     await test.admin.call(mailEndpoints.blockSender, { body: { sender: '@Spam.test' } });

@@ -36,5 +36,6 @@ it('leaves a quote in view when answers are typed between the sentences of our r
     quotedHtml: null,
   });
   expect((await answer('Which model\nis it? Since when?\n\nRegards, Sam')).bodyHtml).toBe('<p>Danke</p>');
+  expect((await answer('Which model is it? Since when? Regards, Sam Montag')).quotedHtml).toBeNull();
   expect((await answer('Which model is it?')).bodyHtml).toBe('<p>Danke</p>');
 });

@@ -14,7 +14,7 @@ import { addMail } from './add-mail';
 import { amendLedger, loadLedgerRow, type LedgerRow } from './ledger';
 import type { PreparedMail } from './reading/prepare-mail';
 import { readKept } from './reading/reader';
-import { senderOf } from './take-in';
+import { senderOf } from './people';
 import { findThread } from './threads';
 
 export async function readOriginal(read: Read, viewer: Viewer, id: string): Promise<OriginalMail> {

@@ -5,13 +5,14 @@ import { afterCustomerMessage } from '@desk/core/rules/ticket-status';
 import type { Write } from '../../desk/desk';
 import { newId } from '../../desk/ids';
 import { survivorOf } from '../merges';
-import { acknowledge, bounceReply, isOwnAddress, isOwnMail, replyCitedIn } from '../outgoing-mail';
+import { acknowledge, bounceReply, isOwnMail, replyCitedIn } from '../outgoing-mail';
 import { addEvent, findItem, type StoredTicket } from '../tickets';
 import { addMail } from './add-mail';
 import { isBlocked } from './blocked-senders';
 import { addToLedger, findByFingerprint } from './ledger';
+import { senderOf } from './people';
 import type { DeliveryReport } from './reading/delivery-report';
-import type { MailFacts, Person } from './reading/parse-mail';
+import type { MailFacts } from './reading/parse-mail';
 import type { PreparedMail } from './reading/prepare-mail';
 import { findThread } from './threads';
 
@@ -37,12 +38,6 @@ export async function takeIn(present: Write, arrival: Arrival): Promise<Receipt>
   const receipt = 'problem' in mail ? rejected(mail.problem) : await route(write, id, mail, arrival);
   await addToLedger(write, { id, ...raw, facts: mail.facts, receipt });
   return receipt;
-}
-
-/** A contact form sends from the desk's own address, and names the customer in Reply-To. */
-export async function senderOf(write: Write, { from, replyTo }: MailFacts): Promise<Person | undefined> {
-  const isOwn = await isOwnAddress(write);
-  return from && isOwn(from.address) ? (replyTo.find(({ address }) => !isOwn(address)) ?? from) : from;
 }
 
 async function route(write: Write, mailId: string, mail: PreparedMail, { isOld }: Arrival): Promise<Receipt> {

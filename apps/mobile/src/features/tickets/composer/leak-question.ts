@@ -18,8 +18,10 @@ export async function clearedOfLeaks(replyHtml: string, ticketId: string): Promi
   if (!leak) return true;
   const quote = leak.passage.length > longestQuote ? `${leak.passage.slice(0, longestQuote)}…` : leak.passage;
   return confirm({
-    title: 'This repeats an internal note',
-    message: `“${quote}”\n\nThese words are from a note by ${leak.authorName}. The customer will read them.`,
+    title: leak.inMail
+      ? 'This repeats a mail that the customer did not get'
+      : 'This repeats an internal note',
+    message: `“${quote}”\n\nThese words are from a ${leak.inMail ? 'mail' : 'note'} by ${leak.authorName}. The customer will read them.`,
     yes: 'Send anyway',
     no: 'Keep editing',
     danger: true,

@@ -11,8 +11,10 @@ import { attachFiles } from '../../attachments';
 import type { StoredContact } from '../../contacts';
 import {
   copiedIn,
+  envelopeOf,
   findThread,
   idsToCite,
+  isAmong,
   rememberThread,
   ticketSubject,
   type PreparedMail,
@@ -34,13 +36,15 @@ const stillAskingMs = 30 * day;
 
 /** Makes a mail a message of its thread's ticket, or of a new one. The write's time is the mail's. */
 export async function placeMail(run: Run, write: Write, team: Team, letter: Letter): Promise<Receipt> {
-  const { facts, from, files } = letter;
+  const { facts, from, files, mailId } = letter;
   const threaded = { ...facts, sender: from.address };
   const thread = await findThread(write, threaded);
   const participants = thread ? await participantsOf(write, thread) : [customerOf(letter, team)];
   const kind = await kindOf(write, letter, thread, participants);
   const isNewcomer = kind === 'customer_message' && !isAmong(participants, from.address);
-  const item = await itemOf(run, write, team, letter, { kind, isNewcomer });
+  const contact = thread?.contact.email ?? customerOf(letter, team);
+  const envelope = envelopeOf(facts, { from: from.address, mailId, contact, isNewcomer });
+  const item = { ...(await itemOf(run, write, team, letter, kind)), envelope };
   const ticket = thread
     ? await reviseTicket(
         write,
@@ -48,7 +52,7 @@ export async function placeMail(run: Run, write: Write, team: Team, letter: Lett
         isUntouched(thread) && write.now >= thread.updatedAt ? standingAfter(run, item, thread) : {},
         [item],
       )
-    : await startTicket(run, write, letter, item, customerOf(letter, team));
+    : await startTicket(run, write, letter, item, contact);
   await attachFiles(write, { id: item.id, ticketId: ticket.id }, files);
   await rememberThread(write, ticket, threaded);
   if (kind !== 'internal_note' && !isNewcomer) {
@@ -92,8 +96,8 @@ async function itemOf(
   run: Run,
   write: Write,
   team: Team,
-  { facts: { to, cc, subject }, bodyHtml, quotedHtml, mailId, from, fromTeam }: Letter,
-  { kind, isNewcomer }: { kind: ItemKind; isNewcomer: boolean },
+  { bodyHtml, quotedHtml, from, fromTeam }: Letter,
+  kind: ItemKind,
 ): Promise<PastItem & { id: string }> {
   const member = team.member(from.address);
   const { id, name } =
@@ -103,15 +107,7 @@ async function itemOf(
           name: member?.displayName ?? (lineOf(from.name, 120) || from.address),
         }
       : await contactAt(run, write, from);
-  const envelope = {
-    from: from.address,
-    to,
-    cc,
-    subject,
-    mailId,
-    ...(isNewcomer && { newParticipant: true }),
-  };
-  return { id: newId(), kind, author: { id, name }, createdAt: write.now, bodyHtml, quotedHtml, envelope };
+  return { id: newId(), kind, author: { id, name }, createdAt: write.now, bodyHtml, quotedHtml };
 }
 
 async function startTicket(
@@ -176,8 +172,4 @@ function count(run: Run, { facts: { messageId, references } }: Letter, thread: T
   const isRehearsed = run.dryRun && references.some((id) => seen.first(`placed ${id}`) !== undefined);
   if (run.dryRun && messageId) seen.add(`placed ${messageId}`, '');
   if (!thread && !isRehearsed) run.count('tickets', 'added');
-}
-
-function isAmong(addresses: string[], address: string): boolean {
-  return addresses.some((known) => emailKey(known) === emailKey(address));
 }

@@ -149,7 +149,7 @@ function headersEnd(lines: Line[], at: number): number {
 }
 
 function isHeader(line: Line | undefined): boolean {
-  return [phrases.fromLabel, phrases.sentLabel, phrases.otherLabel].some((label) =>
+  return [phrases.fromLabel, phrases.sentLabel, phrases.subjectLabel, phrases.otherLabel].some((label) =>
     label.test(line?.text ?? ''),
   );
 }

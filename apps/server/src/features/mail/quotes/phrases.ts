@@ -6,13 +6,15 @@ function anyOf(words: string): string {
 
 const pattern = (source: string): RegExp => new RegExp(source, 'iu');
 const colon = ' ?[:：]';
+// Lists and mail filters put theirs before the subject's own prefix.
+const tags = `((\\[[^\\]]{0,80}\\]|\\*+\\p{L}+\\*+|ext(ern(al)?)?${colon}) ?){0,3}`;
 
 export const replyPrefix = pattern(
-  `^(\\[[^\\]]*\\] ?)?${anyOf('re|aw|sv|vs|antw|odp|res|rif|r|ynt|vá|απ|отв|ответ|回复|回覆|答复|返信|답장|회신|رد|השב')}(\\[\\d+\\])?${colon}`,
+  `^${tags}${anyOf('re|aw|sv|vs|antw|odp|res|rif|r|ynt|vá|απ|отв|ответ|回复|回覆|答复|返信|답장|회신|رد|השב')}(\\[\\d+\\])?${colon}`,
 );
 
 export const forwardPrefix = pattern(
-  `^\\[?${anyOf('fwd?|wg|tr|rv|enc|i|vb|vl|pd|doorst|ilt|πρθ|转发|轉寄|転送|전달')}${colon}`,
+  `^${tags}\\[?${anyOf('fwd?|wg|tr|rv|enc|i|vb|vl|pd|doorst|ilt|πρθ|转发|轉寄|転送|전달')}${colon}`,
 );
 
 export const forwardMark = pattern(
@@ -40,12 +42,13 @@ export const sentLabel = label(
   'sent|gesendet|envoyé|enviad[oa]( el| em)?|inviato|verzonden|skickat|sendt|wysłan[eo]|odesláno|lähetetty|küldve|gönderildi|στάλθηκε|отправлено|надіслано|发送时间|寄件日期|送信日時|보낸 ?날짜|تاريخ الإرسال|נשלח|trimis|dikirim|đã gửi|ส่ง|poslano|odoslané|изпратено|išsiųsta|saadetud',
 );
 
-export const otherLabel =
-  label(`date|to|cc|bcc|subject|reply-to|importance|datum|an|betreff|kopie|à|pour|objet|fecha|data
-  para|asunto|assunto|a|oggetto|aan|onderwerp|till|ämne|dato|til|emne|do|temat|komu|předmět|vastaanottaja|aihe
-  címzett|tárgy|kime|konu|προς|θέμα|дата|кому|тема|копия|发送日期|日期|收件人|抄送|主题|收件者|主旨|日時|宛先|件名
-  날짜|받는 ?사람|제목|إلى|الموضوع|אל|נושא
-  către|subiect|kepada|subjek|đến|chủ đề|ถึง|เรื่อง|prima|predmet|до|относно|kam|tema|adressaat|teema`);
+export const subjectLabel = label(
+  'subject|betreff|objet|asunto|assunto|oggetto|onderwerp|ämne|emne|temat|předmět|aihe|tárgy|konu|θέμα|тема|主题|主旨|件名|제목|الموضوع|נושא|subiect|subjek|chủ đề|เรื่อง|predmet|относно|tema|teema',
+);
+
+export const otherLabel = label(`date|to|cc|bcc|reply-to|importance|datum|an|kopie|à|pour|fecha|data
+  para|a|aan|till|dato|til|do|komu|vastaanottaja|címzett|kime|προς|дата|кому|копия|发送日期|日期|收件人|抄送|收件者|日時|宛先
+  날짜|받는 ?사람|إلى|אל|către|kepada|đến|ถึง|prima|до|kam|adressaat`);
 
 export const wrote = pattern(
   anyOf(`wrote|writes|quoting|schrieb|a écrit|escribió|escreveu|ha scritto|schreef|geschreven|skrev|kirjoitti|napisał|pisze|napsal

@@ -5,7 +5,13 @@ import { splitBody } from './split-body';
 
 function split(body: string, subject = 'Re: Printer') {
   const [html, text] = body.startsWith('<') ? [body, ''] : ['', body];
-  const { newHtml, quotedHtml } = splitBody({ subject, text, html, references: [] });
+  const { newHtml, quotedHtml } = splitBody({
+    subject,
+    to: ['support@acme.test'],
+    text,
+    html,
+    references: [],
+  });
   const seen = (part: string) => plainText(sanitizeMailHtml(part).html).replace(/\s+/g, ' ');
   return { shown: seen(newHtml), folded: quotedHtml && seen(quotedHtml) };
 }
@@ -80,6 +86,18 @@ describe('quoted history', () => {
       shown: `${wrote} Which model? A4.`,
       folded: 'Regards, Sam',
     });
+  });
+
+  it.each([
+    ['[EXTERNAL] FW: Order 5', 'From', 'Sent', 'Subject'],
+    ['EXT: [shop] Fwd: Order 5', 'From', 'Sent', 'Subject'],
+    ['VS: Order 5', 'Fra', 'Sendt', 'Emne'],
+    ['Is this phishing', 'From', 'Sent', 'Subject'],
+    ['Re: Missing mail', 'From', 'Date', 'Subject'],
+  ])('is not seen in another mail that is passed on under "%s"', (subject, from, sent, about) => {
+    const body = `Look\n\n${from}: orders@shop.test\n${sent}: 8 January 2027 9:12\n${about}: Order 5\n\nPay\n\nI did.`;
+    expect(split(body, subject).folded).toBeNull();
+    expect(split(body, 'Re: Order 5').shown).toBe('Look');
   });
 
   it('is not seen in headers pasted into a new request', () => {

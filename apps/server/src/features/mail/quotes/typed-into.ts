@@ -7,7 +7,7 @@ import { readSignature } from '../../outgoing-mail';
 const added = /(https?:\/\/|mailto:)[^\s<>]+|^[> ]*\d+\. /gm;
 
 /**
- * Whether the quote holds our last reply with other words between its sentences.
+ * Whether the quote holds our last reply with other words between its sentences, or on the line of its last.
  * Nothing in a mail marks such answers, but the desk knows what it wrote.
  */
 export async function isTypedInto(read: Read, ticket: Ticket, quotedHtml: string): Promise<boolean> {
@@ -27,14 +27,20 @@ export async function isTypedInto(read: Read, ticket: Ticket, quotedHtml: string
     .split(/\n|[.?!:] |[。？！]/)
     .map(lettersOf)
     .filter(Boolean);
-  const quote = lettersOf(plainText(quotedHtml).replace(added, ''));
-  if (quote.includes(sentences.join(''))) return false;
+  const lines = plainText(quotedHtml).replace(added, '').split('\n').map(lettersOf);
+  const [quote, whole] = [lines.join(''), sentences.join('')];
+  if (quote.includes(whole)) return whole !== '' && !endsLine(lines, quote.indexOf(whole) + whole.length);
   let at = 0;
   return sentences.every((sentence) => {
     const found = quote.indexOf(sentence, at);
     at = found + sentence.length;
     return found >= 0;
   });
+}
+
+function endsLine(lines: string[], position: number): boolean {
+  let passed = 0;
+  return lines.some((line) => (passed += line.length) === position);
 }
 
 // Mail programs wrap and punctuate a quote as they like.

@@ -1,18 +1,20 @@
 import type { Email } from 'postal-mime';
 import { forwardPrefix, replyPrefix } from '../quotes/phrases';
 import { headerOf } from './headers';
+import { isRedirected } from './relays';
 
 export type MailKind = 'message' | 'auto_reply' | 'bounce';
 
 const failureSubject =
   /undeliver|not (be )?delivered|non-?delivery|delivery (status|fail|has failed|error|problem|notification|report|delayed)|returned mail|failure notice|mail (system error|failure)|unzustellbar|non remis|no se puede entregar|onbestelbaar|non recapitabile|não (é possível|foi possível) entregar|kan inte levereras|kan ikke leveres|nie można dostarczyć|nedoručitelné|teslim edilem|не удается доставить|未送达|не доставлено|配信不能|メール(送信)?エラー|退信/i;
 
-// Only programs write these.
+// Programs write these. So does someone who asks about one, but then in a first mail with a question.
 const autoReplyPrefix =
   /^\[?(auto|auto[- ]?(reply|respons?e?|svar|antwort)|automat(ic|ed) (reply|response)|out of (the )?office auto-?reply|automatische antwort|abwesenheitsnotiz|réponse automatique|respuesta automática|resposta automática|risposta automatica|automatisch antwoord|automati(skt?) svar|automaattinen vastaus|odpowiedź automatyczna|automatická odpověď|otomatik yanıt|răspuns automat|automatikus válasz|balasan otomatis|αυτόματη απάντηση|автоматична відповідь|תשובה אוטומטית|رد تلقائي|自動回覆|автоматический ответ|автоответ|自動応答|自动回复|自动答复|자동 회신) ?[:：\]]/i;
 
 // "Auto:" is also how a German customer starts a mail about a car, and "Auto-reply:" a question about one.
 const typedPrefix = /^auto([- ]?(reply|response))? ?:/i;
+const question = /\p{L} ?\?(\s|<|$)|？/u;
 const noticeWords =
   /\b(this is an? auto|I('m| am| will be) (currently )?(out of|away|on (leave|holiday|vacation)|travell?ing)|(have|has been) received)/i;
 
@@ -27,7 +29,7 @@ export function kindOf(email: Email): MailKind {
 }
 
 export function isAutomatic(email: Email): boolean {
-  return !/^no\b/i.test(headerOf(email, 'auto-submitted') || 'no');
+  return !/^no\b/i.test(headerOf(email, 'auto-submitted') || 'no') && !isRedirected(email);
 }
 
 export function isBulk(email: Email): boolean {
@@ -77,8 +79,9 @@ function isAutoReply(email: Email): boolean {
     isAutomatic(email) || hasNoReturnPath(email) || says('x-auto-response-suppress', /^all/i);
   const answers = Boolean(email.inReplyTo ?? email.references);
   const opening = (email.text ?? email.html ?? '').slice(0, 2000);
+  const mayBeTyped = typedPrefix.test(subject) || question.test(opening);
   if (autoReplyPrefix.test(subject))
-    return isFromProgram || answers || !typedPrefix.test(subject) || noticeWords.test(opening);
+    return isFromProgram || answers || !mayBeTyped || noticeWords.test(opening);
   if (answers && /^\s*this is an automat(ic|ed) (reply|response)[.,]/i.test(opening)) return true;
   if (answers && /^out of (the )?office ?(:|re:)/i.test(subject)) return true;
   return (

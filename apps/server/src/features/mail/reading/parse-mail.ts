@@ -7,6 +7,7 @@ import { deliveryReportOf, type DeliveryReport } from './delivery-report';
 import { headerOf, messageIdsIn } from './headers';
 import { isAutomatic, isBulk, kindOf, type MailKind } from './mail-kind';
 import { MimeParser } from './mime-parser';
+import { isRelayed } from './relays';
 
 export interface Person {
   name: string;
@@ -21,6 +22,8 @@ export interface MailFacts {
   isAutomatic: boolean;
   /** It went to many, or asks for silence, so it is not acknowledged. */
   isBulk: boolean;
+  /** Its writer is in Reply-To, if anywhere. */
+  isRelayed: boolean;
   from: Person | undefined;
   replyTo: Person[];
   to: string[];
@@ -72,6 +75,7 @@ export async function parseMail(raw: Uint8Array): Promise<ParsedMail> {
       kind,
       isAutomatic: isAutomatic(email),
       isBulk: isBulk(email),
+      isRelayed: isRelayed(email),
       from,
       replyTo: people(email.replyTo),
       to: people(email.to).map(({ address }) => address),

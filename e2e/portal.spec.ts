@@ -71,6 +71,12 @@ test('the whole job works with no mail server and no scripts, and no note gets o
   await customer.reload();
   await expect(shown(customer, 'Try the cable')).toBeVisible();
   expect(await customer.content()).not.toContain('CANARY');
+  const answer = field(customer, 'Not solved? Write to reopen it');
+  await answer.fill('One more thing');
+  await button(customer, 'Bad').click();
+  await expect(shown(customer, /not sent yet/)).toBeInViewport();
+  await expect(answer).toHaveValue('One more thing');
+  await answer.clear();
   await button(customer, 'Good').click();
   await expect(shown(customer, 'Thank you')).toBeVisible();
   await expect(shown(page, /rated the help as good/)).toBeVisible();

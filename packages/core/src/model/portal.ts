@@ -51,9 +51,6 @@ export const customerRequestSchema = z.object({
 });
 export type CustomerRequest = z.infer<typeof customerRequestSchema>;
 
-/** It may be empty where files come with it. */
-export const customerAnswerSchema = z.object({ message: optionalText('Message', ticketLimits.description) });
-
 export const scores = ['good', 'bad'] as const;
 export type Score = (typeof scores)[number];
 
@@ -62,3 +59,9 @@ export const ratingSchema = z.object({
   comment: optionalText('Comment', portalLimits.comment).optional(),
 });
 export type Rating = z.infer<typeof ratingSchema>;
+
+/** The message may be empty where files come with it. With a score, it was a rating's button that sent the form. */
+export const customerAnswerSchema = z.object({
+  message: optionalText('Message', ticketLimits.description),
+  score: ratingSchema.shape.score.optional(),
+});

@@ -80,9 +80,9 @@ it('carries a request from the form to a rating with no mail server', async () =
 
   expect((await visit(team, sent.path, { message: 'That did it' })).text).toMatch(/In progress.*That did it/);
   await edit(team.agent, ticket!, resolution);
-  const [rating] = attributesIn(await visit(team, sent.path), 'action', '/ratings/');
-  expect((await visit(team, rating!, { score: 'good' })).text).toContain('as good');
-  await visit(team, rating!, { score: 'good', comment: 'Quick <3' });
+  const rated = await visit(team, sent.path, { message: '', score: 'good' });
+  expect(rated.text).toContain('as good');
+  await visit(team, rated.path, { score: 'good', comment: 'Quick <3' });
   expect((await timelineOf(team.agent, ticket!)).slice(-2).map(({ bodyHtml }) => bodyHtml)).toEqual([
     'rated the help as good',
     'commented: “Quick &lt;3”',
@@ -325,6 +325,16 @@ describe('a private link', () => {
 });
 
 describe('ratings', () => {
+  it('give back an answer that was being typed, with its files, and do not send it', async () => {
+    const team = await deskWithPages();
+    const ticket = await edit(team.agent, await addTicket(team.agent), resolution);
+    const typed = { message: 'Still silent', files: new File(['log'], 'log.txt') };
+    const page = await visit(team, await linkTo(team, ticket), { ...typed, score: 'bad' });
+    expect(page.html).toMatch(/not sent yet.*Still silent<\/textarea>.*log\.txt/s);
+    expect((await timelineOf(team.agent, ticket)).at(-1)!.bodyHtml).toBe('rated the help as bad');
+    expect((await reload(team.agent, ticket)).status).toBe('resolved');
+  });
+
   it('are asked for once, and are not given by opening the link', async () => {
     const { team, sink } = await mailingDesk();
     const [helped, junk, reopened] = [

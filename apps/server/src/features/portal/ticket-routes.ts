@@ -58,17 +58,24 @@ export function mountTicketPages(pages: FastifyInstance, desk: Desk): void {
     const { site, ticket } = await follow('tickets', request.params, reply);
     const isAllowed = await mayPost(desk, site, ticket);
     const { form, fields } = await receiveForm({ request, reply, site }, customerAnswerSchema, isAllowed);
-    if (fields && !fields.message && form.files.length === 0) {
+    if (!fields) return showTicket(reply, { site, ticket }, form);
+    const { message, score } = fields;
+    const isEmpty = !message && form.files.length === 0;
+    if (score) {
+      if (site.pages.ratings) await asCustomer(ticket, (write) => rate(write, ticket.id, { score }));
+      if (isEmpty) return reply.redirect(linkPath(site.read, 'ratings', ticket), 303);
+      return showTicket(reply, { site, ticket }, form, { sent: 'rating' });
+    }
+    if (isEmpty) {
       form.problems.message = 'Message is required';
       return showTicket(reply.status(400), { site, ticket }, form);
     }
-    if (!fields) return showTicket(reply, { site, ticket }, form);
     if (await isBlocked(site.read, ticket.contact.email)) {
       form.problems.form = 'This request takes no more answers, so yours was not sent.';
       return showTicket(reply.status(403), { site, ticket }, form);
     }
     const answered = await asCustomer(ticket, (write) =>
-      takeAnswer(write, ticket.id, { ...fields, files: form.files, id: messageIdOf(form, ticket.id) }),
+      takeAnswer(write, ticket.id, { message, files: form.files, id: messageIdOf(form, ticket.id) }),
     );
     return reply.redirect(`${linkPath(site.read, 'tickets', answered)}?sent=answer#latest`, 303);
   });

@@ -39,7 +39,8 @@ export function ratingPage(
       <p class="lead">
         ${given ? `You rated our help with request #${number} as ${given.score}.` : `Rate our help with request #${number}.`}
       </p>
-      ${formProblem(form)} ${ratingButtons(view)}
+      ${formProblem(form)}
+      <form id="scores" class="scores" method="post" action="${path}">${ratingButtons(view, 'scores')}</form>
       ${commentSent && html`<p class="notice" role="status">Your comment has reached the team.</p>`}
       ${
         given &&
@@ -53,8 +54,18 @@ export function ratingPage(
   );
 }
 
-export function ratingButtons({ path, given }: RatingView): Markup {
-  return html`<form class="scores" method="post" action="${path}">
-    ${scores.map((score) => html`<button class="button quiet" name="score" value="${score}" aria-pressed="${String(given?.score === score)}">${labels[score]}</button>`)}
-  </form>`;
+/** They send the form of that id, so that what is typed in it comes along. */
+export function ratingButtons({ given }: RatingView, formId: string): Markup[] {
+  return scores.map(
+    (score) =>
+      html`<button
+        class="button quiet"
+        form="${formId}"
+        name="score"
+        value="${score}"
+        aria-pressed="${String(given?.score === score)}"
+      >
+        ${labels[score]}
+      </button>`,
+  );
 }

@@ -37,11 +37,11 @@ const answerLabels: Partial<Record<Status, string>> = {
 export function ticketPage(site: Site, view: TicketView): Markup {
   const { conversation, path, rating, form, sent } = view;
   const { number, subject, status, messages, hasEarlier, isMerged } = conversation;
-  const answer = textField(
-    form,
-    { name: 'message', label: answerLabels[status] ?? 'Your answer', isRequired: false },
-    5,
-  );
+  const field = { name: 'message', label: answerLabels[status] ?? 'Your answer', isRequired: false };
+  const unsent =
+    sent === 'rating' &&
+    html`<p class="notice" role="status">Thank you for rating. What you wrote is not sent yet.</p>`;
+  const answer = html`${unsent} ${textField(form, field, 5)}`;
   return page(
     site,
     subject,
@@ -65,7 +65,7 @@ export function ticketPage(site: Site, view: TicketView): Markup {
         rating?.isOpenToRating &&
         html`<aside class="panel">
           <h2>How did we do?</h2>
-          ${ratingButtons(rating)}
+          <div class="scores">${ratingButtons(rating, 'form')}</div>
         </aside>`
       }
       ${messageForm(site, form, `${path}#form`, answer, 'Send')}

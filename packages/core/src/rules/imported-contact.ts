@@ -33,21 +33,27 @@ export function judgeContact(given: GivenContact): Verdict {
     };
   }
   const [phone, organization] = [lineOf(given.phone ?? ''), lineOf(given.organization ?? '')];
-  const phoneFits = phone.length <= contactLimits.phone;
+  const phoneFlaw = flawOfPhone(phone);
   return {
     contact: {
       name: lineOf(name, contactLimits.name),
       email,
-      phone: (phoneFits && phone) || null,
+      phone: (!phoneFlaw && phone) || null,
       organization: lineOf(organization, contactLimits.organization) || null,
     },
     remarks: [
       name.length > contactLimits.name && `The name is cut to ${contactLimits.name} characters`,
-      !phoneFits && `The phone number is left out, as it has more than ${contactLimits.phone} characters`,
+      phoneFlaw !== undefined && `The phone number is left out, as ${phoneFlaw}`,
       organization.length > contactLimits.organization &&
         `The organization is cut to ${contactLimits.organization} characters`,
     ].filter((remark) => remark !== false),
   };
+}
+
+function flawOfPhone(phone: string): string | undefined {
+  if (phone.length > contactLimits.phone) return `it has more than ${contactLimits.phone} characters`;
+  const isRounded = /^\d([.,]\d+)?E\+\d+$/i.test(phone);
+  return isRounded ? `a spreadsheet has rounded it to ${phone}. Save that column as text` : undefined;
 }
 
 export function contactInRow(cells: string[], mapping: Mapping): GivenContact {

@@ -27,6 +27,12 @@ describe('a contact sheet', () => {
       'with a sep line': `sep=|\n${sheet('|')}`,
       'with old Macintosh line endings': sheet().replaceAll('\n', '\r'),
       'under a title, with empty rows': `Customers, by name\n;;;\n\n${sheet(';').replace('\nZoë', '\n;;;\nZoë')}\n\n`,
+      "with a shop's titles": sheet(',', [
+        'Billing Name',
+        'Email',
+        'Default Address Phone',
+        'Billing Company',
+      ]),
       'with other titles': sheet(', ', ['FULL_NAME', 'E-Mail-Adresse', 'Téléphone', 'Organization 1 - Name']),
     }),
   )('%s gives the same contacts', async (_, content) => {
@@ -60,6 +66,18 @@ describe('a contact sheet', () => {
     const { notices } = await importContent(test, { 'a.csv': `${titles},Email\n${cells},a@example.com\n` });
     expect([(await contactRows(test))[0]?.[0], notices]).toEqual([name, []]);
   });
+
+  it.each(['4.47946E+11', '"4,47946e+11"'])(
+    'leaves out a phone number that was rounded to %s',
+    async (phone) => {
+      const test = await teamDesk();
+      const { notices } = await importContent(test, {
+        'a.csv': `Name,Email,Phone\nAnn,a@example.com,${phone}\n`,
+      });
+      expect(await contactRows(test)).toEqual([['Ann', 'a@example.com', null, null]]);
+      expect(notices).toMatchObject([{ reason: expect.stringContaining('a spreadsheet has rounded it') }]);
+    },
+  );
 
   it('says what to do where several columns could hold the names', async () => {
     const test = await teamDesk();

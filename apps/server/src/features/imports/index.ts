@@ -6,6 +6,7 @@ import type { importFiles as load } from './import-files';
 import { interruptImports, runImport } from './import-job';
 import { importRoutes } from './routes';
 
+export { holdsSeveralMails } from './reading/mbox-mails';
 export type { Report } from './report';
 export type { ImportFile, ImportRun, ImportSource } from './source';
 

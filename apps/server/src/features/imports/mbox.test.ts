@@ -80,6 +80,26 @@ it('makes a ticket of each thread, with notes for what the customer never got', 
   expect(rowsNotIn(full, await allRows(test.desk))).toEqual([]);
 });
 
+it("finds the mailbox's own address where no header names it, and says so", async () => {
+  const test = await mailDesk();
+  const bare = mails.slice(0, 4).map((mail) => Buffer.from(String(mail).replace(/Delivered-To: .*\r\n/, '')));
+  const { notices } = await importContent(test, { 'all.mbox': mboxOf(bare) });
+  expect(notices).toMatchObject([{ reason: expect.stringMatching(/^help@old.test is taken for/) }]);
+  const [ticket] = await ticketsByNumber(test);
+  expect((await timelineOf(test.agent, ticket)).map(({ kind }) => kind)).toEqual([
+    'customer_message',
+    'internal_note',
+    'internal_note',
+    'agent_reply',
+  ]);
+
+  const [a, b] = ['a@one.test', 'b@two.test'];
+  const toAndFro = mboxOf([rawMail({ From: a, To: b }), rawMail({ From: b, To: a })]);
+  expect((await importContent(test, { 'two.mbox': toAndFro })).notices).toMatchObject([
+    { reason: expect.stringContaining('Nothing tells which address') },
+  ]);
+});
+
 it('threads answers in both directions, and knows an imported mail when the mailbox brings it again', async () => {
   const test = await mailDesk();
   await importContent(test, box);

@@ -3,7 +3,7 @@ import { fold } from '@desk/core/rules/search-words';
 
 // What stands before or after a title to say whose or which one it is.
 const which =
-  '(?:contact|customer|client|user|requester|your|primary|main|work|business|office|home|personal|private?|other|secondary|alternate|geschaftlich|weiteres?|kunden?|haupt|professionnel|bureau|domicile|principal|trabajo|\\d+)*';
+  '(?:contact|customer|client|user|requester|your|defaultaddress|billing|shipping|primary|main|work|business|office|home|personal|private?|other|secondary|alternate|geschaftlich|weiteres?|kunden?|haupt|professionnel|bureau|domicile|principal|trabajo|\\d+)*';
 
 const titles: [ContactColumn, string][] = [
   [

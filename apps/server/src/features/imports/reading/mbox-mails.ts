@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { mailLimits } from '@desk/core/model/mail';
 
 export interface MboxMail {
@@ -16,6 +17,10 @@ const keptOfOversize = 64 * 1024;
 
 export function startsWithSeparator(head: string): boolean {
   return head.replace(/^[\r\n]+/, '').search(separator) === 0;
+}
+
+export async function holdsSeveralMails(chunks: AsyncIterable<Buffer>): Promise<boolean> {
+  return (await Readable.from(mailsIn(chunks)).take(2).toArray()).length > 1;
 }
 
 /** Splits a mailbox of any size. A file without a "From " line is one mail. */

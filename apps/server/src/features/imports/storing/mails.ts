@@ -5,6 +5,7 @@ import { addToLedger, findByFingerprint, isBlocked, senderOf } from '../../mail'
 import type { SourceMail } from '../records';
 import type { Run } from '../run';
 import { batchesOf } from './batches';
+import { findMailboxOwner } from './mailbox-owner';
 import { placeMail } from './place-mail';
 import { teamOf, type Team } from './team';
 
@@ -12,6 +13,7 @@ const mailsAtOnce = 40;
 
 /** Oldest first. A mail that makes no message is set aside in the ledger, from where it can be recovered. */
 export async function storeMails(run: Run): Promise<void> {
+  await findMailboxOwner(run);
   for await (const batch of batchesOf(
     run,
     'Storing mail',

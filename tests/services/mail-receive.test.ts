@@ -1,7 +1,8 @@
-import { writeFileSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 import { mailLimits } from '@desk/core/model/mail';
+import { mboxOf } from '../../apps/server/src/testing/imports';
 import { rawMail } from '../../apps/server/src/testing/raw-mail';
 import { DeskProcess } from '../support/desk-process';
 
@@ -51,4 +52,19 @@ it('`mail receive` reports each mail, goes on after a bad one, and fails only fo
     stderr: 'error: -: The mail is larger than 50 MB\n',
   });
   expect((await receive(['nowhere'], rawMail())).stderr).toBe('error: Workspace not found: nowhere\n');
+
+  const mailbox = join(desk.settings.DESK_DATA, 'old.mbox');
+  writeFileSync(mailbox, mboxOf([rawMail(), rawMail()]));
+  expect(await receive(['acme', mailbox])).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('several mails'),
+  });
+  expect((await receive(['acme', desk.settings.DESK_DATA])).stderr).toContain('It is a folder');
+});
+
+it('makes no new desk in a mistyped data folder', async () => {
+  const desk = new DeskProcess();
+  onTestFinished(() => desk.remove());
+  expect((await desk.command(['mail', 'receive', 'acme'], rawMail())).stderr).toContain('Check DESK_DATA');
+  expect(readdirSync(desk.settings.DESK_DATA)).toEqual([]);
 });

@@ -1,8 +1,10 @@
-import { open } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { open, stat } from 'node:fs/promises';
 import type { Command } from 'commander';
 import type { Receipt } from '@desk/core/model/mail';
 import { OperatorError, reasonOf } from '../config/operator-error';
 import type { Desk } from '../desk/desk';
+import { holdsSeveralMails } from '../features/imports';
 import { keepAndRead, mailsAtOnce, takeInAll, type Arrival } from '../features/mail';
 import { withWorkspace } from './with-desk';
 
@@ -59,9 +61,13 @@ async function receive(
 async function read(desk: Desk, file: string): Promise<Reading> {
   try {
     if (file === standardInput) return { file, arrival: await keepAndRead(desk, { content: process.stdin }) };
-    const handle = await open(file);
-    const { size } = await handle.stat();
-    return { file, arrival: await keepAndRead(desk, { content: handle.createReadStream(), size }) };
+    const stats = await stat(file);
+    if (stats.isDirectory()) return { file, failure: 'It is a folder. Name the mails in it' };
+    // Only the name tells a mailbox from a delivery report, which may quote a "From " line too.
+    if (/\.mbo?x$/i.test(file) && (await holdsSeveralMails(createReadStream(file))))
+      return { file, failure: 'It holds several mails. Take a mailbox in with `ticket-desk import`' };
+    const content = (await open(file)).createReadStream();
+    return { file, arrival: await keepAndRead(desk, { content, size: stats.size }) };
   } catch (error) {
     return { file, failure: reasonOf(error) };
   }

@@ -8,6 +8,7 @@ import { createLog } from '../config/log';
 import { OperatorError } from '../config/operator-error';
 import type { Desk } from '../desk/desk';
 import type { DeskOptions } from '../desk/open-desk';
+import { requireDesk } from '../desk/require-desk';
 import { findWorkspace } from '../features/members';
 
 /** Standard output is left to the command's own result. */
@@ -25,11 +26,12 @@ export async function withDesk(work: (desk: Desk) => Promise<void>): Promise<voi
   }
 }
 
-export function withWorkspace(
+export async function withWorkspace(
   typed: string,
   work: (desk: Desk, workspaceId: string) => Promise<void>,
 ): Promise<void> {
-  return withDesk(async (desk) => {
+  requireDesk(readConfig(process.env), 'work on');
+  await withDesk(async (desk) => {
     const workspace = await findWorkspace(desk.read(parsed(workspaceField, typed)));
     if (!workspace) throw new OperatorError(`Workspace not found: ${typed}`);
     await work(desk, workspace.id);

@@ -3,13 +3,13 @@ import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { refusalOf } from '@desk/core/model/fields';
 import { minute } from '@desk/core/model/time';
 import { Json } from '../db/json-rows';
 import type { Desk } from '../desk/desk';
 import type { Feature } from '../desk/feature';
 import { addAdmission } from './admission';
 import { answerError } from './answer-error';
+import { checkInput } from './check-input';
 import { addGuards } from './guards';
 import { mountRoute } from './mount-route';
 import { warnOfUntrustedProxy } from './proxy-warning';
@@ -42,10 +42,7 @@ export async function createHttp(
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     frameworkErrors: answerError,
   });
-  http.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const result = schema.safeParse(input);
-    return result.success ? { value: result.data } : { error: refusalOf(result.error) };
-  });
+  http.setValidatorCompiler(checkInput);
   // Parsing an answer drops whatever the contract does not name. Each schema is compiled at its first use.
   http.setSerializerCompiler<z.ZodType>(({ schema }) => {
     let compiled: z.ZodType | undefined;

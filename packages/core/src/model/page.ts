@@ -3,9 +3,16 @@ import { optionalText } from './fields';
 
 export const pageLimits = { usual: 50, most: 200, cursor: 2000 };
 
+const badLimit = `The limit must be a whole number from 1 to ${pageLimits.most}`;
+
 export const pageQuery = z.object({
   cursor: optionalText('Cursor', pageLimits.cursor).optional(),
-  limit: z.coerce.number<number>().int().min(1).max(pageLimits.most).default(pageLimits.usual),
+  limit: z.coerce
+    .number<number>(badLimit)
+    .int(badLimit)
+    .min(1, badLimit)
+    .max(pageLimits.most, badLimit)
+    .default(pageLimits.usual),
 });
 export type PageQuery = z.infer<typeof pageQuery>;
 

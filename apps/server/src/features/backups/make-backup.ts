@@ -1,5 +1,5 @@
 import { createHash, hash as hashOf } from 'node:crypto';
-import { createReadStream, existsSync } from 'node:fs';
+import { createReadStream } from 'node:fs';
 import { readFile, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Config } from '../../config/config';
@@ -12,6 +12,7 @@ import { connectDatabase } from '../../db/open';
 import { snapshotExtension, sqliteFileOf, takeSnapshot } from '../../db/snapshot';
 import { currentSchema } from '../../db/snapshot/postgres';
 import { tableNames } from '../../db/tables';
+import { requireDesk } from '../../desk/require-desk';
 import { unlessMissing } from '../../files/missing';
 import { isNamed, namedHashes, namedIn, type ShelvedFile } from '../../files/named-files';
 import { pathOfFile, shelfNames, shelfOf } from '../../files/store';
@@ -42,10 +43,7 @@ export async function makeBackup(
   file: string,
   { allowMissing = false }: { allowMissing?: boolean } = {},
 ): Promise<MadeBackup> {
-  const needed = [join(config.dataFolder, secretName), ...(config.databaseUrl ? [] : [sqliteFileOf(config)])];
-  const lacking = needed.find((path) => !existsSync(path));
-  if (lacking) throw new OperatorError(`There is no desk to back up: ${lacking} is missing. Check DESK_DATA`);
-
+  requireDesk(config, 'back up');
   const database = await connectDatabase(config, log);
   const [live, dialect] = [database.db, database.dialect.name];
   const made: MadeBackup = { size: 0, files: 0, missing: [] };

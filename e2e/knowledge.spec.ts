@@ -56,6 +56,31 @@ test('writes an article that survives a reload, and restores a version @desktop'
   await expect(shown(page, 'No articles yet')).toBeVisible();
 });
 
+test('keeps what is typed in two tabs', async ({ page, context, desk, ada }) => {
+  const { id } = await publish(ada, { title: 'Roll', category: '', bodyHtml: '<p>Open the lid</p>' });
+  await signIn(page, `${desk.url}/knowledge/new`, ada);
+  await field(page, 'Title').fill('Article A');
+  const other = await context.newPage();
+  await other.goto(`${desk.url}/knowledge/new`);
+  await field(other, 'Title').fill('Article B');
+  await expect.poll(() => onDevice(page, 'unsent')).toContain('Article B');
+  await page.reload();
+  await expect(field(page, 'Title')).toHaveValue('Article A');
+
+  for (const tab of [page, other]) {
+    await tab.goto(`${desk.url}/knowledge/${id}/edit`);
+    await expect(field(tab, 'Text')).toHaveText('Open the lid');
+  }
+  await field(page, 'Text').fill('Lift the roll');
+  await expect.poll(() => onDevice(page, 'unsent')).toContain('Lift the roll');
+  await field(other, 'Title').fill('Paper roll');
+  await button(other, 'Save').click();
+  await expect(shown(page, /Changed by someone else/)).toBeVisible();
+  await expect.poll(() => onDevice(page, 'unsent')).toContain('Lift the roll');
+  await page.reload();
+  await expect(field(page, 'Text')).toHaveText('Lift the roll');
+});
+
 test('saves once, and the latest text, when the first answer was lost', async ({ page, desk, ada }) => {
   await signIn(page, `${desk.url}/knowledge/new`, ada);
   await page.route('**/api/articles', (route) =>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Article, ArticleStatus } from '@desk/core/model/article';
+import type { ArticleStatus } from '@desk/core/model/article';
 import { refusals } from '@desk/core/model/refusal';
 import { mayLeave } from '../../navigation/use-leave-guard';
 import { Button } from '../../ui/button';
@@ -14,15 +14,16 @@ import { space } from '../../ui/tokens';
 import { CategoryField } from './category-field';
 import { Conflict } from './conflict';
 import { TextEditor } from './text-editor';
-import { useArticleForm } from './use-article-form';
+import { useArticleForm, type Edited } from './use-article-form';
 
 const statusChoices: Choice<ArticleStatus>[] = [
   { value: 'draft', label: 'Draft' },
   { value: 'published', label: 'Published' },
 ];
 
-export function ArticleForm({ latest, startOver }: { latest?: Article; startOver: () => void }): ReactNode {
-  const { form, resumed, theirs, saveMine, discard } = useArticleForm(latest);
+export function ArticleForm({ startOver, ...edited }: Edited & { startOver: () => void }): ReactNode {
+  const { latest } = edited;
+  const { form, resumed, theirs, saveMine, discard } = useArticleForm(edited);
   const isDraft = form.values.status === 'draft';
 
   async function discardAfterAsking(): Promise<void> {

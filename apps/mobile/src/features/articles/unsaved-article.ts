@@ -3,12 +3,11 @@ import { useFormDraft, type KeptForm } from '../../data/drafts/use-form-draft';
 
 /** The edited fields, and what they were edited from. */
 export interface UnsavedArticle extends Partial<ArticleContent> {
-  id: string;
   version: number;
   /** A new article was sent, and no answer came. */
   sent?: boolean;
 }
 
-export function useUnsavedArticle(id: string | undefined): KeptForm<UnsavedArticle> {
-  return useFormDraft(`article:${id ?? 'new'}`);
+export function useUnsavedArticle(id: string): KeptForm<UnsavedArticle> {
+  return useFormDraft(`article:${id}`);
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { articleEndpoints } from '@desk/core/api/articles';
 import {
   articleFieldsSchema,
@@ -6,6 +6,7 @@ import {
   type Article,
   type ArticleContent,
 } from '@desk/core/model/article';
+import { useAppIsInFront } from '../../data/cache';
 import { change } from '../../data/change';
 import { goBack, replace } from '../../navigation/navigate';
 import { newId } from '../../platform/ids';
@@ -13,6 +14,13 @@ import { editedPart, useForm, type Form } from '../../ui/use-form';
 import { articlePlace, editArticlePlace, newArticlePlace } from './places';
 import { topics } from './queries';
 import { useUnsavedArticle } from './unsaved-article';
+
+export interface Edited {
+  id: string;
+  /** It follows the server, and is undefined for a new article. What is being edited does not follow it. */
+  latest?: Article;
+  onEdit?: () => void;
+}
 
 export interface ArticleEditing {
   form: Form<ArticleContent, ArticleContent>;
@@ -27,22 +35,38 @@ export interface ArticleEditing {
 
 const effects = { topics, done: 'Article saved' };
 
-/** `latest` follows the server, and is undefined for a new article. What is being edited does not follow it. */
-export function useArticleForm(latest: Article | undefined): ArticleEditing {
-  const unsaved = useUnsavedArticle(latest?.id);
-  const [{ opened, earlier, id, version }] = useState(() => ({
+export function useArticleForm({ id, latest, onEdit }: Edited): ArticleEditing {
+  const unsaved = useUnsavedArticle(id);
+  const [{ opened, earlier, version }] = useState(() => ({
     opened: latest ?? blankArticle,
     earlier: unsaved.values,
-    id: latest?.id ?? unsaved.values?.id ?? newId(),
     version: unsaved.values?.version ?? latest?.version ?? 0,
   }));
+  const isDone = useRef(false);
 
   const form = useForm({
     schema: articleFieldsSchema,
     initial: { ...opened, ...earlier },
-    onEdit: (values) => keep(values, unsaved.values?.sent),
+    onEdit(values) {
+      keep(values, unsaved.values?.sent);
+      onEdit?.();
+    },
     onSubmit: (valid) => (latest ? saveOver(version, valid) : create(valid)),
   });
+
+  // Tabs that edit one article share its draft. It is that of the tab in front, and outlives the other's save.
+  const [isInFront, isKept] = [useAppIsInFront(), unsaved.values !== undefined];
+  const keepOwn = useEffectEvent(() => {
+    const hasEdits = Object.keys(editedIn(form.values)).length > 0;
+    if (hasEdits && !isDone.current) keep(form.values, unsaved.values?.sent);
+  });
+  useEffect(() => void (isInFront && keepOwn()), [isInFront]);
+  useEffect(() => void (isKept || keepOwn()), [isKept]);
+
+  function finish(): void {
+    isDone.current = true;
+    unsaved.drop();
+  }
 
   function editedIn(values: ArticleContent): Partial<ArticleContent> {
     const names = Object.keys(blankArticle) as (keyof ArticleContent)[];
@@ -56,12 +80,12 @@ export function useArticleForm(latest: Article | undefined): ArticleEditing {
     if (Object.keys(edited).length === 0) return unsaved.drop();
     const where = latest
       ? { place: editArticlePlace, params: { id } }
-      : { place: newArticlePlace, params: {} };
+      : { place: newArticlePlace, params: { draft: id } };
     unsaved.save({
       label: 'Article',
       title: values.title,
       ...where,
-      values: { ...edited, id, version, sent },
+      values: { ...edited, version, sent },
     });
   }
 
@@ -72,13 +96,13 @@ export function useArticleForm(latest: Article | undefined): ArticleEditing {
     const arrivedBefore =
       unsaved.values?.sent && JSON.stringify(editedIn(stored)) !== JSON.stringify(editedIn(content));
     if (arrivedBefore) await patch(stored.version, content);
-    unsaved.drop();
+    finish();
     replace(articlePlace, { id });
   }
 
   async function saveOver(over: number, content: ArticleContent): Promise<void> {
     await patch(over, editedPart(content, editedIn(form.values)));
-    unsaved.drop();
+    finish();
     goBack();
   }
 
@@ -95,6 +119,6 @@ export function useArticleForm(latest: Article | undefined): ArticleEditing {
     resumed: earlier !== undefined,
     theirs: latest && latest.version > version && !form.busy ? latest : undefined,
     saveMine: () => form.tryOut((valid) => saveOver(latest?.version ?? version, valid)),
-    discard: unsaved.drop,
+    discard: finish,
   };
 }

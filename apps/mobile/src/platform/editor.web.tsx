@@ -1,3 +1,4 @@
+import { OrderedList } from '@tiptap/extension-list';
 import { Placeholder } from '@tiptap/extensions';
 import { Selection } from '@tiptap/pm/state';
 import {
@@ -11,6 +12,7 @@ import StarterKit from '@tiptap/starter-kit';
 import { useEffect, useImperativeHandle, useState, type KeyboardEvent, type ReactNode } from 'react';
 import type { EditorProps, Format } from './editor-types';
 import { focusReturned } from './keys/focus.web';
+import { withTablesAsLines } from './pasted-tables.web';
 
 const formats: Record<Format, { node: string; toggle: (chain: ChainedCommands) => ChainedCommands }> = {
   bold: { node: 'bold', toggle: (chain) => chain.toggleBold() },
@@ -21,6 +23,9 @@ const formats: Record<Format, { node: string; toggle: (chain: ChainedCommands) =
   quote: { node: 'blockquote', toggle: (chain) => chain.toggleBlockquote() },
   code: { node: 'codeBlock', toggle: (chain) => chain.toggleCodeBlock() },
 };
+
+// "run.sh" and "setup.py" are valid domains too.
+const plainlyAnAddress = /^(https?:\/\/|www\.)|^[^\s@:/]+@/i;
 
 // Tiptap's own focus waits for the next frame, by when keys have gone elsewhere or a sheet has opened.
 function focused(editor: Tiptap): ChainedCommands {
@@ -42,13 +47,20 @@ export default function Editor({
     extensions: [
       StarterKit.configure({
         heading: { levels: [1, 2, 3] },
-        link: { openOnClick: false },
+        link: { openOnClick: false, shouldAutoLink: (text) => plainlyAnAddress.test(text) },
         trailingNode: false,
+        orderedList: false,
       }),
+      // Its plugin makes a list of pasted lines such as "15. Januar", and gives them other numbers.
+      OrderedList.extend({ addProseMirrorPlugins: () => [] }),
       Placeholder.configure({ placeholder }),
     ],
+    // Markdown's rules would take the underscores out of a password and the stars out of a sum.
+    enableInputRules: ['bulletList'],
+    enablePasteRules: ['link'],
     content: initialHtml,
     editorProps: {
+      transformPastedHTML: withTablesAsLines,
       handleDOMEvents: { [focusReturned]: (view) => view.focus() },
       attributes: {
         class: 'editor',

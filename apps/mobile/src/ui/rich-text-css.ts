@@ -9,7 +9,10 @@ export function richTextCss(selector: string, colors: Colors): string {
     ':is(p, ul, ol, blockquote, pre, h1, h2, h3)': `margin: 0 0 ${space.s}px`,
     ':is(li > p, p:last-child, ul:last-child, ol:last-child)': 'margin-bottom: 0',
     ':is(h1, h2, h3)': `font-size: ${title.fontSize}px; font-weight: 600`,
-    ':is(ul, ol)': `padding-left: ${space.xl}px`,
+    ul: `padding-left: ${space.xl}px`,
+    // A number stands in the padding, and is cut off where that is too narrow.
+    ol: 'padding-left: 4ch',
+    'ol[start]': 'padding-left: 6ch',
     a: `color: ${colors.accent}`,
     blockquote: `padding-left: ${space.m}px; border-left: 2px solid ${colors.outline}; color: ${colors.muted}`,
     ':is(pre, code)': `font: ${small.fontSize}px/${small.lineHeight}px ui-monospace, monospace; background: ${colors.pressed}; border-radius: ${radius.s}px`,

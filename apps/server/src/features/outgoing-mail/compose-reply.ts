@@ -15,6 +15,9 @@ import { readSignature } from './signatures';
 
 export const linkLine = 'Read and answer this request online';
 
+// The first letter decides, as it does in the app.
+const rightToLeft = /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}]/u;
+
 /** Of the timeline, the mail holds this one item: no history is quoted. Every try gives the same Message-ID. */
 export async function composeReply(
   read: Read,
@@ -54,7 +57,7 @@ export async function composeReply(
       .filter(Boolean)
       .join('\n\n'),
     html: [
-      reply.bodyHtml,
+      rightToLeft.test(text) ? `<div dir="rtl">${reply.bodyHtml}</div>` : reply.bodyHtml,
       signature && `<p>-- <br>${escapeHtml(signature).replace(/\r?\n/g, '<br>')}</p>`,
       link && `<p><a href="${escapeHtml(link)}">${linkLine}</a></p>`,
     ].join(''),

@@ -18,6 +18,14 @@ const resend = ({ agent }: MailDesk, { id, ticketId }: TimelineItem) =>
   agent.call(endpoints.resendReply, { params: { id: ticketId, itemId: id } });
 
 describe('a reply', () => {
+  it('runs from right to left when it begins in such a script', async () => {
+    const test = await mailDesk();
+    const ticket = await test.ticketFrom();
+    for (const text of ['1. شكرا (Acme)', 'Thanks, שלום']) await reply(test.agent, ticket, text);
+    await test.deliver();
+    expect(test.sink.mails.map(({ parsed }) => parsed.html!.includes('dir="rtl"'))).toEqual([true, false]);
+  });
+
   it('leaves once after ten seconds, threaded and signed, and no note does', async () => {
     const test = await mailDesk();
     const ticket = await test.ticketFrom(

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { parsed } from '@desk/core/model/fields';
 import type { Ticket } from '@desk/core/model/ticket';
@@ -62,26 +63,45 @@ export function useMessageDraft(ticket: Ticket, kind: MessageKind, items: Timeli
   );
   const lastSeenItemId = newestByOthers(items, uid);
   const whose = { ticket, kind, lastSeenItemId };
+  // Storing a message takes a moment. A key in that time would get into it, or bring all of it back as a draft.
+  const whileSending = useRef<{ typed?: string }>(undefined);
+
+  function setHtml(bodyHtml: string): void {
+    if (whileSending.current) whileSending.current.typed = bodyHtml;
+    else amend(whose, () => ({ bodyHtml }));
+  }
 
   return {
     ...stored,
     files: files ?? [],
     crossing: begunAfter !== undefined && kind === 'agent_reply' ? writtenSince(items, begunAfter, uid) : [],
     currentHtml: () => latest(whose).bodyHtml,
-    setHtml: (bodyHtml) => amend(whose, () => ({ bodyHtml })),
+    setHtml,
     setFiles: (change) => amend(whose, ({ files }) => ({ files: change(files) })),
     addChanges: (changes) => addToDraft(whose, '', changes),
     dropChanges: () => amend(whose, () => ({ changes: undefined })),
     acknowledge: () => amend(whose, () => ({ lastSeenItemId, begunOn: undefined })),
     async send(changes) {
-      const { bodyHtml, files } = latest(whose);
-      parsed(lengthCheck, { bodyHtml, attachmentIds: files.map((file) => file.id) });
-      if (kind === 'agent_reply' && !(await clearedOfLeaks(bodyHtml, ticket.id))) return false;
-      if (changes) addToDraft(whose, '', changes);
-      await useUnsent.getState().sending?.outbox.queue(kind, ticket.id);
-      return true;
+      let isQueued = false;
+      const meanwhile: { typed?: string } = (whileSending.current = {});
+      try {
+        return (isQueued = await queue(whose, changes));
+      } finally {
+        whileSending.current = undefined;
+        if (!isQueued && meanwhile.typed !== undefined) setHtml(meanwhile.typed);
+      }
     },
   };
+}
+
+async function queue(whose: Whose, changes?: AlongChanges): Promise<boolean> {
+  const { kind, ticket } = whose;
+  const { bodyHtml, files } = latest(whose);
+  parsed(lengthCheck, { bodyHtml, attachmentIds: files.map((file) => file.id) });
+  if (kind === 'agent_reply' && !(await clearedOfLeaks(bodyHtml, ticket.id))) return false;
+  if (changes) addToDraft(whose, '', changes);
+  await useUnsent.getState().sending?.outbox.queue(kind, ticket.id);
+  return true;
 }
 
 export function useDraftHtml(ticketId: string, kind: MessageKind): string {

@@ -98,6 +98,7 @@ test('a macro works offline, and resolves nothing while its reply is held', asyn
   await post(lena, ticket, 'I have this one');
   await context.setOffline(false);
   await expect(message(page, 'works again')).toContainText('Lena wrote');
+  await expect(message(page, 'works again')).toContainText('On sending: resolve');
   expect(await statusOf(ada, ticket)).toBe('open');
   await button(page, 'Send anyway').click();
   await expect.poll(() => statusOf(ada, ticket)).toBe('resolved');

@@ -1,3 +1,4 @@
+import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
 import type { Ticket } from '@desk/core/model/ticket';
 import type { TimelineItem } from '@desk/core/model/timeline';
@@ -11,6 +12,7 @@ import { useUnsent } from '../../../data/unsent';
 import { Button } from '../../../ui/button';
 import { Inline, Stack } from '../../../ui/layout';
 import { Mark } from '../../../ui/marks';
+import { Notice } from '../../../ui/notice';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/tokens';
@@ -19,6 +21,7 @@ import { confirmDiscard } from '../composer/confirm-discard';
 import { newestByOthers, whoWrote, writtenSince } from '../composer/crossing';
 import { sendingLooks } from '../composer/looks';
 import { askForComposer } from '../composer/use-open-composer';
+import { useDescribeChanges } from '../describe-changes';
 import { Message } from './message';
 
 interface Props {
@@ -35,6 +38,7 @@ type Choice = 'Review' | 'Send anyway' | 'Retry' | 'Edit' | 'Undo' | 'Discard';
 export function SendingLine({ ticket, row, items, blocked }: Props): ReactNode {
   const { uid } = useViewer().member;
   const offline = useOffline();
+  const describe = useDescribeChanges();
   const [reviewing, setReviewing] = useState(false);
   const crossing = writtenSince(items, row.lastSeenItemId, uid);
   const seen = newestByOthers(items, uid);
@@ -56,14 +60,12 @@ export function SendingLine({ ticket, row, items, blocked }: Props): ReactNode {
     setReviewing(false);
     if (outbox) await effects[choice](outbox);
   });
-  const reason =
-    row.state === 'held'
-      ? `${whoWrote(crossing)} wrote after you began this reply.`
-      : reasonFor(row, offline, blocked);
+  const reason = row.state === 'held' ? reasonForHold(crossing) : reasonFor(row, offline, blocked);
 
   return (
     <Stack gap="xs">
       {!row.item && <PickedFiles files={row.files} />}
+      {!row.item && <Notice icon={Zap} message={row.changes && `On sending: ${describe(row.changes)}`} />}
       <Inline wrap gap="l" style={{ justifyContent: 'space-between' }}>
         <Inline wrap style={{ rowGap: 0, flexShrink: 1 }}>
           <Mark {...lookOf(row)} />
@@ -106,6 +108,11 @@ function choicesFor({ state, kind, failures }: Outgoing, offline: boolean, block
   if (state === 'failed') return ['Retry', 'Edit', 'Discard'];
   if (state === 'queued' && (offline || blocked || failures > 0)) return ['Edit', 'Discard'];
   return kind === 'agent_reply' && !offline && (state === 'queued' || state === 'sent') ? ['Undo'] : [];
+}
+
+function reasonForHold(crossing: TimelineItem[]): string {
+  const since = crossing.length > 0 ? '' : ', and may have taken it back';
+  return `${whoWrote(crossing)} wrote after you began this reply${since}.`;
 }
 
 function reasonFor(row: Outgoing, offline: boolean, blocked: boolean): string | null {

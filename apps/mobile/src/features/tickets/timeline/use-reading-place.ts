@@ -1,6 +1,7 @@
 import { useLayoutEffect, useRef, type RefObject } from 'react';
 import type { NativeScrollEvent, ScrollView, ScrollViewProps } from 'react-native';
 import type { TimelineItem } from '@desk/core/model/timeline';
+import { mergeEvents } from '@desk/core/rules/ticket-merge';
 import { toast } from '../../../platform/toast';
 import { space } from '../../../ui/tokens';
 
@@ -40,7 +41,10 @@ export function useReadingPlace(items: TimelineItem[], sendingIds: string[]): Re
     viewHeight: 0,
     prepending: false,
   });
-  const newest = items.findLastIndex(({ kind }) => kind !== 'event');
+  // A merge brings the other ticket's messages with it.
+  const newest = items.findLastIndex(
+    ({ kind, event }) => kind !== 'event' || event?.type === mergeEvents.into,
+  );
   const { id: newestId, authorName } = items[newest] ?? {};
   const tail = items.slice(Math.max(0, newest));
   const beingSent = newestId !== undefined && sendingIds.includes(newestId);

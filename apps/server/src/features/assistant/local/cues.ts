@@ -47,7 +47,10 @@ export const cues = {
     (?:would|it'd) be (?:nice|great|good|better) (?:to have|to see|to be able|if (?!you (?:could|can|would) (?!add))\\w+); bring back; (?:please|pls) add (?:support|an? (?:option|way|feature))`,
   ),
   /** Outweighs what the customer says of earlier attempts. */
-  solvedNow: cue(`(?:it's|it is|all) (?:sorted|fixed|solved|working|resolved) now; started working again`),
+  solvedNow: cue(
+    `(?:it's|it is|all) (?:sorted|fixed|solved|working|resolved) now; started working again; no (?:problem|issue)s? any ?more`,
+  ),
+  tried: cue(`(?:i|we)(?:'ve| have)? (?:already \\w+|tried)`),
   thanks: cue(`thanks?; thx; cheers; appreciate`),
   noBetter:
     cue(`still(?! have (?:the|my|an?) (?!same|problem|issue|error)); same (?:problem|issue|error|thing); no (?:luck|change|difference); (?:didn|doesn|don|won)'t (?:help|work|fix|solve);

@@ -8,6 +8,8 @@ import { shortened } from './sentences';
 
 const longestQuotedArticle = 1200;
 const wordsOfADescription = 4;
+const comeBack = 'If anything else comes up, just reply to this message.';
+const gladToHear = `I am glad to hear that it is sorted, and thank you for letting me know. ${comeBack}`;
 
 /** A reply that fits where the conversation stands. Its only facts come from the conversation and the article. */
 export function draft(brief: DraftBrief): string {
@@ -23,14 +25,13 @@ export function draft(brief: DraftBrief): string {
 function bodyOf(brief: DraftBrief, said: Said[]): string[] {
   const standing = standingOf(said);
   const request = requestName(brief.subject);
-  const comeBack = 'If anything else comes up, just reply to this message.';
   if (brief.status === 'resolved' || brief.status === 'closed') {
     return [`Thank you for ${request}. We have marked it as resolved. ${comeBack}`];
   }
   const last = exchangeIn(said).at(-1);
   switch (standing) {
     case 'solved':
-      return [`I am glad to hear that it is sorted, and thank you for letting me know. ${comeBack}`];
+      return [gladToHear];
     case 'thanked':
       return [`You are welcome. ${comeBack}`];
     case 'thanked for a promise':
@@ -63,7 +64,9 @@ function answer({ subject, article }: DraftBrief, said: Said[], standing: Standi
 
   if (standing === 'customer chases') return [`${opening} I will check where it stands and write back.`];
   if (standing === 'customer asks') return [opening, undertaking(latest, matterIn(latest))];
-  if (article) return [opening, ...offer(article, standing === 'no better')];
+  if (standing === 'first contact' && onlyGoodNews(latest)) return [gladToHear];
+  const hasTried = standing === 'no better' || latest.some((line) => cues.tried.test(line));
+  if (article) return [opening, ...offer(article, hasTried)];
   if (!matter && latest.some((line) => cues.opinion.test(line))) {
     return [
       'Thank you for telling us. I cannot promise a change, but I will pass your feedback on to the team.',
@@ -103,9 +106,16 @@ function undertaking(latest: string[], matter: Matter | undefined, unclear = fal
 }
 
 function onlyPraises(told: string[]): boolean {
-  const { praises, trouble, asks, wants } = cues;
-  const has = (cue: RegExp): boolean => told.some((line) => cue.test(line));
-  return has(praises) && ![trouble, asks, wants, /\bbut\b/i].some(has);
+  return told.some((line) => cues.praises.test(line)) && asksNothing(told, cues.wants);
+}
+
+function onlyGoodNews(told: string[]): boolean {
+  const rest = told.map((line) => line.replace(cues.solvedNow, ''));
+  return told.some((line) => cues.solvedNow.test(line)) && asksNothing(rest, cues.requests);
+}
+
+function asksNothing(told: string[], wish: RegExp): boolean {
+  return ![cues.trouble, cues.asks, wish, /\bbut\b/i].some((cue) => told.some((line) => cue.test(line)));
 }
 
 function stillToAsk({ questions }: Matter, said: Said[], subject: string): string[] {

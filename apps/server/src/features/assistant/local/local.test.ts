@@ -166,7 +166,15 @@ it('does not offer an article as news to someone whose attempt has failed', () =
   const article = { title: 'Reader', text: 'Restart it.', url: null };
   const tried = thread(request, agent('Please restart it.'), customer('It still fails.'));
   expect(draft({ ...tried, article })).toContain('You may have tried some of this already.');
+  expect(draft({ ...thread(customer('I already restarted it.')), article })).toContain('You may have tried');
   expect(draft({ ...thread(request), article })).not.toContain('already');
+});
+
+it('does not look into a first message that only brings good news', () => {
+  expect(draft(thread(customer('The refund arrived. No problem any more, thank you!')))).toContain(
+    'I am glad',
+  );
+  expect(draft(thread(customer('No problem any more, but the lid is broken.')))).not.toContain('I am glad');
 });
 
 it('keeps the short answer to our question in the summary', () => {

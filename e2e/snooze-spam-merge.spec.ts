@@ -1,3 +1,4 @@
+import { contactEndpoints } from '@desk/core/api/contacts';
 import type { Page } from '@playwright/test';
 import { mailEndpoints } from '@desk/core/api/mail';
 import { triageEndpoints } from '@desk/core/api/triage';
@@ -69,6 +70,26 @@ test('a merge keeps both histories and the draft, and the old link leads on @des
 
   await page.goto(`${desk.url}/tickets/${merged.id}`);
   await expect(page).toHaveURL(new RegExp(survivor.id));
+});
+
+test("a reply that repeats another customer's merged message asks first", async ({ page, desk, ada }) => {
+  const words = 'My order has the number 777 and goes to Harbour Lane';
+  const gus = await ada.call(contactEndpoints.createContact, {
+    body: { name: 'Gus', email: 'gus@other.test' },
+  });
+  const [survivor, merged] = [
+    await addTicket(ada),
+    await addTicket(ada, { contactId: gus.id, description: words }),
+  ];
+  await ada.call(triageEndpoints.mergeTicket, {
+    params: { id: merged.id },
+    body: { intoTicketId: survivor.id },
+  });
+  await signIn(page, `${desk.url}/tickets/${survivor.id}`, ada);
+  await expect(shown(page, words)).toBeVisible();
+  await write(page, 'Reply', words);
+  await button(page, 'Send').click();
+  await expect(shown(page, /These words are from a message by Gus/)).toBeVisible();
 });
 
 test('a reply that was queued for a merged ticket is a draft on the survivor, and goes nowhere by itself', async ({

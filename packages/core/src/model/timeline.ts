@@ -46,7 +46,10 @@ const envelopeSchema = z.object({
   subject: z.string(),
   mailId: z.string().optional().describe('The kept original of a received mail'),
   newParticipant: z.boolean().optional().describe('The sender was not part of the conversation'),
-  withoutContact: z.boolean().optional().describe("The ticket's contact neither sent nor got this mail"),
+  withoutContact: z
+    .boolean()
+    .optional()
+    .describe("The ticket's contact neither sent nor got it, and is not shown it"),
 });
 export type Envelope = z.infer<typeof envelopeSchema>;
 

@@ -19,3 +19,8 @@ export function visibleToReaderOf(ticketIds: string[], item: TimelineItem): item
 export function visibleToCustomer(item: TimelineItem): item is CustomerVisibleItem {
   return visibleToReaderOf([item.ticketId], item);
 }
+
+/** For those whom the item itself names, whoever the ticket's contact is by now. */
+export function visibleToAddressees(item: TimelineItem): item is CustomerVisibleItem {
+  return visibleToCustomer({ ...item, envelope: null });
+}

@@ -10,8 +10,8 @@ const leakLimits = { passage: 30, shortestNote: 8 };
 export interface Leak {
   passage: string;
   authorName: string;
-  /** They are from a mail that the customer did not get, and not from a note. */
-  inMail?: true;
+  /** They are from a message that the customer did not get, and not from a note. */
+  inMessage?: true;
 }
 
 type Source = Pick<TimelineItem, 'authorName' | 'bodyHtml'> & Partial<Pick<TimelineItem, 'kind'>>;
@@ -33,7 +33,10 @@ export function leakIn(
   const internal = timeline.filter((item) => !visibleToCustomer(item));
   const notes = [
     ...[...internal, ...unsentNotes].map(({ authorName, bodyHtml, kind }) => ({
-      source: { authorName, ...(kind === 'customer_message' && { inMail: true as const }) },
+      source: {
+        authorName,
+        ...((kind === 'customer_message' || kind === 'agent_reply') && { inMessage: true as const }),
+      },
       text: plainText(bodyHtml),
     })),
     ...internal.map(({ authorName, event }) => ({ source: { authorName }, text: event?.note ?? '' })),

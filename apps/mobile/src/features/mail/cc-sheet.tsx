@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { emailField } from '@desk/core/model/fields';
 import type { Recipients } from '@desk/core/model/mail';
 import type { Ticket } from '@desk/core/model/ticket';
+import { addressesIn } from '@desk/core/rules/imported-contact';
 import { useAction } from '../../data/change';
 import { IconButton } from '../../ui/button';
 import { emailInput, TextField } from '../../ui/field';
@@ -20,7 +21,13 @@ interface Props {
   onClose: () => void;
 }
 
-const schema = z.object({ add: emailField });
+// Mail programs copy an address as "Kim <kim@example.com>".
+const schema = z.object({
+  add: z
+    .string()
+    .transform((text) => addressesIn(text).join())
+    .pipe(emailField),
+});
 
 export default function CcSheet({ ticket, recipients, onClose }: Props): ReactNode {
   const form = useForm({

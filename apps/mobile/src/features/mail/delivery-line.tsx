@@ -6,9 +6,10 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactNode } from 'react';
 import { outgoingMailEndpoints } from '@desk/core/api/outgoing-mail';
 import { mailRefusals } from '@desk/core/model/mail';
-import type { Delivery, TimelineItem } from '@desk/core/model/timeline';
+import type { Delivery } from '@desk/core/model/timeline';
 import { change, useAction } from '../../data/change';
 import { useOffline } from '../../data/connection';
+import type { Slots } from '../../extend/slots';
 import { Button } from '../../ui/button';
 import { confirm } from '../../ui/confirm';
 import type { Glyph } from '../../ui/icon';
@@ -17,6 +18,7 @@ import { Mark } from '../../ui/marks';
 import { Text } from '../../ui/text';
 import { space, type Color } from '../../ui/tokens';
 import { usePortal } from '../portal';
+import { useRecipients } from './queries';
 
 const looks: Record<Delivery['state'], { label: string; icon: Glyph; color?: Color }> = {
   waiting: { label: 'Waiting to be mailed', icon: Clock },
@@ -29,7 +31,11 @@ const looks: Record<Delivery['state'], { label: string; icon: Glyph; color?: Col
 
 const onLink = { label: "On the customer's private link", icon: Globe };
 
-export function DeliveryLine({ item, delivery }: { item: TimelineItem; delivery: Delivery }): ReactNode {
+export function DeliveryLine({
+  ticket,
+  item,
+  delivery,
+}: Slots['itemFooter'] & { delivery: Delivery }): ReactNode {
   const offline = useOffline();
   const resend = useAction(async () => {
     const message = 'The customer may have it already, and would then get it twice.';
@@ -43,7 +49,8 @@ export function DeliveryLine({ item, delivery }: { item: TimelineItem; delivery:
   });
   // On a desk without mail, the link is how a reply arrives, so it must not look stuck.
   const hasLinks = usePortal().data?.ticketPages;
-  const isOnLink = hasLinks && delivery.reason === mailRefusals.notSetUp.message;
+  const isParked = delivery.reason === mailRefusals.notSetUp.message;
+  const isOnLink = hasLinks && isParked && !item.envelope?.withoutContact;
   // A newer server may know more states.
   const look = (looks[delivery.state] as (typeof looks)['waiting'] | undefined) ?? {
     label: delivery.state,
@@ -58,7 +65,7 @@ export function DeliveryLine({ item, delivery }: { item: TimelineItem; delivery:
         <Mark {...(isOnLink ? onLink : look)} />
         {detail !== undefined && (
           <Text size="caption" color="muted" selectable>
-            {detail}
+            {isParked ? <WhyParked ticket={ticket} /> : detail}
           </Text>
         )}
       </Stack>
@@ -74,4 +81,10 @@ export function DeliveryLine({ item, delivery }: { item: TimelineItem; delivery:
       )}
     </Inline>
   );
+}
+
+function WhyParked({ ticket }: Pick<Slots['itemFooter'], 'ticket'>): ReactNode {
+  return useRecipients(ticket).data?.mailed === 'yes'
+    ? 'Written before mail was set up. An administrator chooses whether it is mailed'
+    : mailRefusals.notSetUp.message;
 }

@@ -9,6 +9,7 @@ import { useOffline } from '../../data/connection';
 import type { Slots } from '../../extend/slots';
 import { Button } from '../../ui/button';
 import { Inline } from '../../ui/layout';
+import { Mark } from '../../ui/marks';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
@@ -19,15 +20,14 @@ const OriginalSheet = lazy(() => import('./original-sheet'));
 
 export function MailFooter({ ticket, item }: Slots['itemFooter']): ReactNode {
   const { delivery, envelope } = item;
-  if (delivery) return <DeliveryLine item={item} delivery={delivery} />;
-  if (!envelope?.mailId) return null;
   return (
     <>
-      {envelope.newParticipant && <NewParticipant ticket={ticket} address={envelope.from} />}
-      {envelope.withoutContact && item.kind === 'customer_message' && (
-        <Notice tone="warning" icon={Lock} message="The customer did not get this mail, and cannot see it" />
+      {envelope?.newParticipant && <NewParticipant ticket={ticket} address={envelope.from} />}
+      {envelope?.withoutContact && item.kind !== 'internal_note' && (
+        <Mark icon={Lock} color="note" label="Hidden from the customer, who did not get it" />
       )}
-      <Origin envelope={envelope} mailId={envelope.mailId} />
+      {delivery && <DeliveryLine {...{ ticket, item, delivery }} />}
+      {!delivery && envelope?.mailId && <Origin envelope={envelope} mailId={envelope.mailId} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { Feature } from '../../desk/feature';
+import { partFromFormerContact } from './new-contact';
 import { mailRoutes, mountRawMail } from './routes';
 import { sampleMail } from './sample';
 
@@ -11,4 +12,9 @@ export { findThread, rememberThread } from './threads';
 export { keepAndRead, mailsAtOnce, receiveMail, takeInAll, type Incoming } from './receive-mail';
 export type { Arrival } from './take-in';
 
-export const mail: Feature = { routes: mailRoutes, mount: mountRawMail, sample: sampleMail };
+export const mail: Feature = {
+  routes: mailRoutes,
+  mount: mountRawMail,
+  reactions: { ticketSaved: partFromFormerContact },
+  sample: sampleMail,
+};

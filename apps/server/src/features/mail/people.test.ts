@@ -5,7 +5,7 @@ import { everyPage } from '@desk/core/model/portal';
 import { leakIn } from '@desk/core/rules/leak-guard';
 import { mailDesk } from '../../testing/mail-desk';
 import { multipartMail, rawMail } from '../../testing/raw-mail';
-import { edit, timelineOf } from '../../testing/team';
+import { addContact, edit, reply, timelineOf } from '../../testing/team';
 import { linkTo, visit } from '../../testing/visitor';
 
 const first = { 'Message-ID': '<first@customer.test>' };
@@ -31,7 +31,7 @@ describe("a mail in a customer's thread", () => {
     return {
       isShown: (await visit(test, link)).html.includes(words),
       file: (await visit(test, `${link}/files/${item.id}/${item.attachments[0]!.id}`)).status,
-      guarded: leakIn(`<p>${words}</p>`, timeline)?.inMail ?? false,
+      guarded: leakIn(`<p>${words}</p>`, timeline)?.inMessage ?? false,
     };
   }
 
@@ -47,6 +47,50 @@ describe("a mail in a customer's thread", () => {
   it.each([{}, { From: 'kim@customer.test', Cc: 'CASEY@customer.test' }])(
     'is shown to them when they are on it: %o',
     async (headers) => expect(await afterMail(headers)).toEqual({ isShown: true, file: 200, guarded: false }),
+  );
+});
+
+describe('a ticket that moves to another contact', () => {
+  it("shows them nothing of the former one's, and no longer copies their people", async () => {
+    const test = await mailDesk();
+    await test.admin.call(portalEndpoints.changePortal, { body: everyPage(true) });
+    const ticket = await test.ticketFrom(rawMail({ Cc: 'boss@customer.test' }, 'CANARY by mail'));
+    await visit(test, await linkTo(test, ticket), { message: 'CANARY on the page' });
+    await reply(test.agent, ticket, 'CANARY in a reply');
+    const markers = async () =>
+      (await visit(test, await linkTo(test, ticket))).text.match(/CANARY|Hello Dee/g);
+
+    await edit(test.agent, ticket, {
+      contactId: (await addContact(test.agent, { email: 'dee@other.test' })).id,
+    });
+    await reply(test.agent, ticket, 'Hello Dee');
+    await test.deliver();
+    expect(await markers()).toEqual(['Hello Dee']);
+    expect(test.sink.mails.map(({ to }) => to)).toEqual([
+      ['casey@customer.test', 'boss@customer.test'],
+      ['dee@other.test'],
+    ]);
+
+    await edit(test.agent, ticket, { contactId: ticket.contactId });
+    expect(await markers()).toEqual(['CANARY', 'CANARY', 'CANARY']);
+  });
+
+  it.each(['contact', 'CC'])(
+    'holds a reply that was begun before a colleague changed its %s',
+    async (what) => {
+      const test = await mailDesk();
+      const ticket = await test.ticketFrom();
+      const lastSeenItemId = (await timelineOf(test.agent, ticket)).at(-1)!.id;
+      if (what === 'contact') await edit(test.lead, ticket, { contactId: (await addContact(test.lead)).id });
+      else
+        await test.lead.call(outgoingMailEndpoints.changeCc, {
+          params: ticket,
+          body: { add: ['vic@vendor.test'] },
+        });
+      await expect(reply(test.agent, ticket, 'Your code is 9911', { lastSeenItemId })).rejects.toMatchObject({
+        body: { code: 'reply_held' },
+      });
+    },
   );
 });
 

@@ -26,7 +26,6 @@ export function copiedIn(facts: MailFacts, isOwn: (address: string) => boolean):
   return [...answerTo, ...(isBulk ? [] : recipients)].filter((it) => it !== alias && !isOurs(it));
 }
 
-/** A colleague's forward and a supplier's answer share the thread, and are not for the contact's eyes. */
 export function envelopeOf(
   { to, cc, subject }: MailFacts,
   {
@@ -36,11 +35,13 @@ export function envelopeOf(
     isNewcomer,
   }: { from: string; mailId: string; contact: string; isNewcomer: boolean },
 ): Envelope {
-  return {
-    ...{ from, to, cc, subject, mailId },
-    ...(isNewcomer && { newParticipant: true }),
-    ...(!isAmong([from, ...to, ...cc], contact) && { withoutContact: true }),
-  };
+  return markedFor(contact, { from, to, cc, subject, mailId, ...(isNewcomer && { newParticipant: true }) });
+}
+
+/** A colleague's forward and a supplier's answer share the thread, and are not for the contact's eyes. */
+export function markedFor(contact: string, { withoutContact, ...envelope }: Envelope): Envelope {
+  const { from, to, cc } = envelope;
+  return isAmong([from, ...to, ...cc], contact) ? envelope : { ...envelope, withoutContact: true };
 }
 
 export function isAmong(addresses: string[], address: string): boolean {

@@ -7,7 +7,7 @@ import { replyHandler } from './send-reply';
 
 export { readSignature } from './signatures';
 export { acknowledge } from './acknowledgement';
-export { joinConversation, participantsOf } from './conversation';
+export { changeCc, joinConversation, participantsOf } from './conversation';
 export { bounceReply } from './delivery';
 export { canSendMail, domainOf, isOwnAddress, readSender, type Sender } from './sender';
 export { sendNotice } from './notices';

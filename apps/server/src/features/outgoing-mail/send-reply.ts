@@ -1,6 +1,6 @@
 import { systemActor } from '@desk/core/model/actor';
 import type { TimelineItem } from '@desk/core/model/timeline';
-import { visibleToCustomer } from '@desk/core/rules/customer-view';
+import { visibleToAddressees } from '@desk/core/rules/customer-view';
 import { reasonOf } from '../../config/operator-error';
 import type { InWrite, Write } from '../../desk/desk';
 import { handle, type Attempt, type JobHandler } from '../../jobs/job';
@@ -32,7 +32,7 @@ async function sendReply({ desk, workspaceId, isLast }: Attempt, itemId: string)
   if (!queued || !isUnderWay(queued)) return;
   const ticket = await loadTicket(read, queued.ticketId);
   const reply = await findItem(read, ticket, itemId);
-  if (!reply || !visibleToCustomer(reply)) return inWrite((write) => leaveQueue(write, queued));
+  if (!reply || !visibleToAddressees(reply)) return inWrite((write) => leaveQueue(write, queued));
   const reached = JSON.parse(queued.reached) as string[];
   // Sending it again by ourselves could double it, so an agent decides.
   const giveUpUnsure = (): Promise<void> =>

@@ -1,6 +1,7 @@
 import { found, invalidField, Refusal } from '@desk/core/model/refusal';
 import type { Channel, Ticket } from '@desk/core/model/ticket';
 import { timelineRefusals, type NewMessage, type TimelineItem } from '@desk/core/model/timeline';
+import { holdingEvents } from '@desk/core/rules/holding';
 import { plainText } from '@desk/core/rules/rich-text';
 import {
   afterCustomerMessage,
@@ -75,6 +76,7 @@ async function requireNotCrossed(
     lastSeenItemId,
     readerId: write.actor.id,
     kinds: ['customer_message', 'agent_reply', 'internal_note'],
+    events: holdingEvents,
   });
   if (crossed) throw new Refusal(timelineRefusals.held);
 }

@@ -10,6 +10,7 @@ import type {
   TicketEvent,
   TimelineItem,
 } from '@desk/core/model/timeline';
+import { mergeEvents } from '@desk/core/rules/ticket-merge';
 import { pageFrom, readCursor, rowsFor } from '../../db/paging';
 import { prepared } from '../../db/prepared';
 import { findRow } from '../../db/rows';
@@ -53,17 +54,22 @@ export async function findItem(
   return row?.ticketId === ticket.id && row.withdrawnAt === null ? presentItem(row) : undefined;
 }
 
-/** Whether anyone but `readerId` has added an item of these kinds after the one last seen. A merge counts, since it brings messages. */
+interface Counted {
+  kinds: ItemKind[];
+  events: string[];
+}
+
+/** Whether anyone but `readerId` has added a message of these kinds, or an event of these types, after the item last seen. */
 export async function writtenSince(
   read: Read,
   ticket: Pick<Ticket, 'id'>,
-  since: { lastSeenItemId: string | null; readerId: string; kinds: ItemKind[] },
+  since: { lastSeenItemId: string | null; readerId: string } & Counted,
 ): Promise<boolean> {
-  const { lastSeenItemId, readerId, kinds } = since;
+  const { lastSeenItemId, readerId, ...counted } = since;
   const newer = await firstSince(
     read,
     { ticketId: ticket.id, seenId: lastSeenItemId ?? '', readerId },
-    kinds,
+    counted,
   );
   return newer.length > 0;
 }
@@ -79,6 +85,7 @@ export async function missedCustomerMessage(
     lastSeenItemId,
     readerId: write.actor.id,
     kinds: ['customer_message'],
+    events: [mergeEvents.into],
   });
 }
 
@@ -86,7 +93,7 @@ const firstSince = prepared(
   (
     on,
     { ticketId, seenId, readerId }: Record<'ticketId' | 'seenId' | 'readerId', string>,
-    kinds: ItemKind[],
+    { kinds, events }: Counted,
   ) => {
     const seen = on.db
       .selectFrom('timeline_items')
@@ -97,7 +104,9 @@ const firstSince = prepared(
       .clearSelect()
       .select('id')
       .where('position', '>', sql<number>`coalesce(${seen}, 0)`)
-      .where((eb) => eb('kind', 'in', kinds).or('event', 'like', '{"type":"merged_in"%'))
+      .where((eb) =>
+        eb.or([eb('kind', 'in', kinds), ...events.map((type) => eb('event', 'like', `{"type":"${type}"%`))]),
+      )
       .where('authorId', '!=', readerId)
       .limit(sql.lit(1));
   },

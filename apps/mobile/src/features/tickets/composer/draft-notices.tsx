@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../../ui/button';
 import { Notice } from '../../../ui/notice';
 import { useDescribeChanges } from '../describe-changes';
-import { whoWrote } from './crossing';
+import { describeCrossing } from './crossing';
 import type { Drafting } from './use-message-draft';
 
 /** What has happened to the ticket since the draft was begun. */
@@ -16,11 +16,7 @@ export function NewsNotice({ draft: { begunOn, crossing, acknowledge } }: { draf
         {seenIt}
       </Notice>
     );
-  return (
-    crossing.length > 0 && (
-      <Notice message={`${whoWrote(crossing)} wrote after you began this reply`}>{seenIt}</Notice>
-    )
-  );
+  return crossing.length > 0 && <Notice message={describeCrossing(crossing)}>{seenIt}</Notice>;
 }
 
 /** It stands beside Send, so that no change goes along unseen. */

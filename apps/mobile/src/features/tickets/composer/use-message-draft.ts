@@ -98,7 +98,7 @@ async function queue(whose: Whose, changes?: AlongChanges): Promise<boolean> {
   const { kind, ticket } = whose;
   const { bodyHtml, files } = latest(whose);
   parsed(lengthCheck, { bodyHtml, attachmentIds: files.map((file) => file.id) });
-  if (kind === 'agent_reply' && !(await clearedOfLeaks(bodyHtml, ticket.id))) return false;
+  if (kind === 'agent_reply' && !(await clearedOfLeaks(bodyHtml, ticket))) return false;
   if (changes) addToDraft(whose, '', changes);
   await useUnsent.getState().sending?.outbox.queue(kind, ticket.id);
   return true;

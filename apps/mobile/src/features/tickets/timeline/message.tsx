@@ -28,7 +28,9 @@ interface Props {
 
 export const Message = memo(function Message({ ticket, item, children }: Props): ReactNode {
   const colors = useColors();
-  const { role, ground, edge } = voices[item.kind] ?? { ...customerVoice, role: 'Message' };
+  const { ground, edge, ...voice } = voices[item.kind] ?? { ...customerVoice, role: 'Message' };
+  const isOutsider = item.kind === 'customer_message' && item.envelope?.withoutContact;
+  const role = isOutsider ? 'Participant' : voice.role;
   return (
     <Stack
       role="article"

@@ -18,7 +18,7 @@ import { Text } from '../../../ui/text';
 import { space } from '../../../ui/tokens';
 import { PickedFiles } from '../../attachments';
 import { confirmDiscard } from '../composer/confirm-discard';
-import { newestByOthers, whoWrote, writtenSince } from '../composer/crossing';
+import { describeCrossing, newestByOthers, writtenSince } from '../composer/crossing';
 import { sendingLooks } from '../composer/looks';
 import { askForComposer } from '../composer/use-open-composer';
 import { useDescribeChanges } from '../describe-changes';
@@ -112,7 +112,7 @@ function choicesFor({ state, kind, failures }: Outgoing, offline: boolean, block
 
 function reasonForHold(crossing: TimelineItem[]): string {
   const since = crossing.length > 0 ? '' : ', and may have taken it back';
-  return `${whoWrote(crossing)} wrote after you began this reply${since}.`;
+  return `${describeCrossing(crossing)}${since}.`;
 }
 
 function reasonFor(row: Outgoing, offline: boolean, blocked: boolean): string | null {

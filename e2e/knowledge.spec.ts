@@ -79,6 +79,11 @@ test('keeps what is typed in two tabs', async ({ page, context, desk, ada }) => 
   await expect.poll(() => onDevice(page, 'unsent')).toContain('Lift the roll');
   await page.reload();
   await expect(field(page, 'Text')).toHaveText('Lift the roll');
+
+  await ada.call(articleEndpoints.deleteArticle, { params: { id } });
+  await page.goto(`${desk.url}/drafts`);
+  await expect(shown(page, 'Lift the roll')).toBeVisible();
+  await expect(button(page, 'Copy the text')).toBeVisible();
 });
 
 test('saves once, and the latest text, when the first answer was lost', async ({ page, desk, ada }) => {

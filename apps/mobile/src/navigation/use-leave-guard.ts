@@ -1,4 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { guardUnloading } from '../platform/unloading';
 import { confirm, type Question } from '../ui/confirm';
 
 const discardChanges: Question = {
@@ -15,6 +17,9 @@ export function useLeaveGuard(
   question: Question = discardChanges,
 ): void {
   const navigation = useNavigation();
+  // A form that has something to discard keeps a draft, which outlives the page.
+  const wouldBeLost = dirty && !busy && !onDiscard;
+  useEffect(() => (wouldBeLost ? guardUnloading() : undefined), [wouldBeLost]);
   usePreventRemove(dirty && !busy, ({ data }) => {
     void confirm(question).then((leave) => {
       if (!leave) return;

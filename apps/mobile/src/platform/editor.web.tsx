@@ -1,9 +1,10 @@
-import { OrderedList } from '@tiptap/extension-list';
+import { BulletList, OrderedList } from '@tiptap/extension-list';
 import { Placeholder } from '@tiptap/extensions';
 import { Selection } from '@tiptap/pm/state';
 import {
   EditorContent,
   useEditor,
+  wrappingInputRule,
   type ChainedCommands,
   type Editor as Tiptap,
   type UseEditorOptions,
@@ -12,7 +13,7 @@ import StarterKit from '@tiptap/starter-kit';
 import { useEffect, useImperativeHandle, useState, type KeyboardEvent, type ReactNode } from 'react';
 import type { EditorProps, Format } from './editor-types';
 import { focusReturned } from './keys/focus.web';
-import { withTablesAsLines } from './pasted-tables.web';
+import { fitForEditor, pasteLines } from './pasting.web';
 
 const formats: Record<Format, { node: string; toggle: (chain: ChainedCommands) => ChainedCommands }> = {
   bold: { node: 'bold', toggle: (chain) => chain.toggleBold() },
@@ -49,7 +50,14 @@ export default function Editor({
         heading: { levels: [1, 2, 3] },
         link: { openOnClick: false, shouldAutoLink: (text) => plainlyAnAddress.test(text) },
         trailingNode: false,
+        bulletList: false,
         orderedList: false,
+      }),
+      // A plus may begin a phone number, and a star a footnote.
+      BulletList.extend({
+        addInputRules() {
+          return [wrappingInputRule({ find: /^-\s$/, type: this.type })];
+        },
       }),
       // Its plugin makes a list of pasted lines such as "15. Januar", and gives them other numbers.
       OrderedList.extend({ addProseMirrorPlugins: () => [] }),
@@ -60,7 +68,8 @@ export default function Editor({
     enablePasteRules: ['link'],
     content: initialHtml,
     editorProps: {
-      transformPastedHTML: withTablesAsLines,
+      transformPastedHTML: fitForEditor,
+      handlePaste: pasteLines,
       handleDOMEvents: { [focusReturned]: (view) => view.focus() },
       attributes: {
         class: 'editor',

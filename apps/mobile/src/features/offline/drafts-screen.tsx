@@ -72,10 +72,16 @@ async function discard(row: Draft | Outgoing): Promise<void> {
   else sending?.store.dropDraft(keyOf(row));
 }
 
-// Copy and Discard are here too because a ticket can be deleted from under its draft.
+function textOf(row: Draft | Outgoing): string {
+  const { bodyHtml, description }: Record<string, unknown> = row.kind === 'form' ? row.values : { ...row };
+  if (typeof bodyHtml === 'string') return plainText(bodyHtml);
+  return typeof description === 'string' ? description : '';
+}
+
+// Copy and Discard are here too because a ticket or an article can be deleted from under its draft.
 function UnsentRow({ row, onPress }: { row: Draft | Outgoing; onPress: () => void }): ReactNode {
   const isForm = row.kind === 'form';
-  const excerpt = isForm ? '' : plainText(row.bodyHtml) || row.files.map(({ name }) => name).join(', ');
+  const excerpt = textOf(row) || row.files.map(({ name }) => name).join(', ');
   const copying = useAction(() => copyText(excerpt));
   const discarding = useAction(discard);
   return (
@@ -98,7 +104,7 @@ function UnsentRow({ row, onPress }: { row: Draft | Outgoing; onPress: () => voi
           <Mark label={formatMoment(row.updatedAt)} />
         </Inline>
       </Touchable>
-      {!isForm && <IconButton label="Copy the text" icon={Copy} onPress={() => copying.run()} />}
+      {excerpt !== '' && <IconButton label="Copy the text" icon={Copy} onPress={() => copying.run()} />}
       <IconButton
         label={'state' in row ? 'Discard message' : 'Discard draft'}
         icon={Trash}

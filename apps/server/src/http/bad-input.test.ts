@@ -16,6 +16,11 @@ it('names the field that is malformed or past its limit', async () => {
     ['dueAt', () => edit(agent, ticket, { dueAt: '2027-02-30T10:00:00Z' })],
     ['version', () => edit(agent, ticket, { version: undefined })],
     ['stauts', () => edit(agent, ticket, { stauts: 'open' })],
+    [
+      'changes',
+      () =>
+        agent.call(ticketEndpoints.editTickets, { body: { tickets: [ticket], changes: { stauts: 'open' } } }),
+    ],
     ['bodyHtml', () => note(agent, ticket, 'x'.repeat(100_001))],
     ['email', () => addContact(agent, { email: 'a@b.test, c@d.test' })],
     ['name', () => addContact(agent, { name: 7 })],

@@ -131,7 +131,10 @@ export const bulkEditSchema = z.object({
   tickets: z
     .array(z.object({ id: reference('Id'), version: versionField, lastSeenItemId: lastSeenField }))
     .max(ticketLimits.inBulk, `At most ${ticketLimits.inBulk} tickets can be changed at once`),
-  changes: ticketChangesSchema,
+  changes: ticketChangesSchema.refine(
+    (given) => Object.keys(given).length > 0,
+    'The changes name no field of a ticket',
+  ),
 });
 export type BulkEdit = z.infer<typeof bulkEditSchema>;
 

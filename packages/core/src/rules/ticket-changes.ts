@@ -17,7 +17,11 @@ export function changeTicket(ticket: Ticket, changes: TicketChanges, cause: Caus
   if (changes.assigneeUid !== undefined) outcome = assign(outcome, changes.assigneeUid, cause);
   if (changes.status) outcome = move(outcome, changes.status, cause, changes.resolutionNote);
   if (changes.resolutionNote && changes.resolutionNote !== outcome.ticket.resolutionNote) {
-    throw invalidField('resolutionNote', 'Resolution note can be given only while resolving');
+    const isRepeat = changes.status === 'resolved';
+    throw invalidField(
+      'resolutionNote',
+      isRepeat ? 'This ticket is resolved already' : 'Resolution note can be given only while resolving',
+    );
   }
   return file(outcome, changes, cause);
 }

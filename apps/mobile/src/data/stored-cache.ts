@@ -9,6 +9,7 @@ import { onSessionEnd } from './session/tokens';
 // Raising it drops what older releases stored, which is always safe: the server has it all.
 const format = 1;
 const writeAfterMs = 200;
+const restoredAtOnce = 200;
 /** How many answers are kept beyond the working set. */
 const mostOthers = 300;
 /** Of a list. Storing all that was scrolled past would stall the scrolling, and the next start would read it all again. */
@@ -73,21 +74,33 @@ export function storeCache(account: string): { restored: Promise<void>; stop(thi
     timer ??= setTimeout(write, writeAfterMs);
   });
 
+  // The first screen's own answers come first, so that it does not wait for the whole working set.
   async function restore(): Promise<void> {
+    const shown = cache.getQueryCache().findAll({ predicate: ({ meta }) => Boolean(meta?.kept) });
+    const first = shown.map(({ queryHash }) => prefix + queryHash);
+    await bringBack((await Promise.all(first.map((key) => storage.read(key)))).flatMap((rows) => [...rows]));
     const rows = [...(await storage.read(''))];
+    const rest = rows.filter(([key]) => key.startsWith(prefix) && !first.includes(key));
+    while (rest.length > 0) await bringBack(rest.splice(0, restoredAtOnce));
+    if (stopped) return;
+    noteStocked();
+    await storage.write(new Map(rows.flatMap(([key]) => (key.startsWith(prefix) ? [] : [[key, null]]))));
+  }
+
+  async function bringBack(rows: [key: string, text: string][]): Promise<void> {
     if (stopped) return;
     restoring = true;
     try {
-      for (const [, text] of rows.filter(([key]) => key.startsWith(prefix))) {
+      for (const [, text] of rows) {
         const stored = JSON.parse(text) as Stored;
         // Anything may have changed since it was stored.
         stock(stored, stored.data, stored.updatedAt)?.invalidate();
       }
     } finally {
       restoring = false;
-      noteStocked();
     }
-    await storage.write(new Map(rows.flatMap(([key]) => (key.startsWith(prefix) ? [] : [[key, null]]))));
+    // Frames and taps get their turn.
+    await new Promise((resolve) => setTimeout(resolve));
   }
 
   stopStoring = () => {
@@ -96,7 +109,7 @@ export function storeCache(account: string): { restored: Promise<void>; stop(thi
     clearTimeout(timer);
   };
   // The app works without a stored cache, only not offline.
-  return { restored: restore().catch(() => undefined), stop: stopStoring };
+  return { restored: restore().catch(noteStocked), stop: stopStoring };
 }
 
 /** Drops the least recently read answers that are neither on screen nor named. */

@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
+import { unlessMissing } from './missing';
 
 /** A folder of files that are named by the SHA-256 of their content, so equal files are kept once. */
 export interface Shelf {
@@ -35,19 +36,29 @@ export async function storeFile(shelf: Shelf, content: Content): Promise<StoredF
       yield chunk;
     }
   }
-  await makeFolder(draftsOf(shelf));
+  const handle = await inFolder(draft, () => open(draft, 'wx', 0o600));
   try {
-    await writeFile(draft, measured(), { mode: 0o600, flush: true });
+    await writeFile(handle, measured())
+      .then(() => handle.sync())
+      .finally(() => handle.close());
     const hash = digest.digest('hex');
     const path = pathOfFile(shelf, hash);
-    await makeFolder(dirname(path));
-    await rename(draft, path);
+    await inFolder(path, () => rename(draft, path));
     await syncFolder(dirname(path));
     return { hash, size };
   } catch (error) {
     await rm(draft, { force: true });
     throw error;
   }
+}
+
+// The folder is nearly always there, and asking first would cost each file two more trips to the disk's threads.
+function inFolder<Result>(path: string, create: () => Promise<Result>): Promise<Result> {
+  return create().catch(async (error: NodeJS.ErrnoException) => {
+    unlessMissing(error);
+    await makeFolder(dirname(path));
+    return create();
+  });
 }
 
 /** Rejects with ENOENT before any byte is read when the file is missing. */

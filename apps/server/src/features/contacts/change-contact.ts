@@ -3,6 +3,7 @@ import { emailKey } from '@desk/core/model/fields';
 import { Refusal, requireVersion } from '@desk/core/model/refusal';
 import { contactWords, fold, wordsOf } from '@desk/core/rules/search-words';
 import type { SearchEntry } from '../../db/database';
+import { insertRow } from '../../db/rows';
 import type { Write } from '../../desk/desk';
 import { newId } from '../../desk/ids';
 import { findContactByEmail, loadContact, presentContact, type StoredContact } from './access';
@@ -12,24 +13,21 @@ export async function createContact(
   given: NewContact & { sample?: boolean },
 ): Promise<StoredContact> {
   await requireFreeAddress(write, given.email);
-  const { name, email, phone, organization, sample = false } = given;
-  const row = await write.db
-    .insertInto('contacts')
-    .values({
-      id: newId(),
-      workspaceId: write.workspaceId,
-      name,
-      email,
-      phone,
-      organization,
-      ...keysOf(given),
-      updatedAt: write.now,
-      version: 1,
-      sample: Number(sample),
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return afterSave(write, null, presentContact(row));
+  const { name, email, phone = null, organization = null, sample = false } = given;
+  const row = {
+    id: newId(),
+    workspaceId: write.workspaceId,
+    name,
+    email,
+    phone,
+    organization,
+    ...keysOf(given),
+    updatedAt: write.now,
+    version: 1,
+    sample: Number(sample),
+  };
+  const { key } = await insertRow(write, 'contacts', row, { returning: 'key' });
+  return afterSave(write, null, presentContact({ ...row, key }));
 }
 
 export async function editContact(

@@ -5,6 +5,7 @@ import { mailLimits, type BlockedSender } from '@desk/core/model/mail';
 import type { Page, PageQuery } from '@desk/core/model/page';
 import { found } from '@desk/core/model/refusal';
 import { pageFrom, readCursor, rowsFor } from '../../db/paging';
+import { findRow } from '../../db/rows';
 import type { Schema } from '../../db/schema';
 import type { Read, Write } from '../../desk/desk';
 import { newId } from '../../desk/ids';
@@ -15,10 +16,9 @@ export async function isBlocked(read: Read, address: string): Promise<boolean> {
   const domains = domainOf(address)
     .split('.')
     .map((_label, at, labels) => labels.slice(at).join('.'));
-  const row = await blockedOf(read)
-    .where('sender', 'in', [emailKey(address), ...domains])
-    .executeTakeFirst();
-  return row !== undefined;
+  for (const sender of [emailKey(address), ...domains])
+    if (await findRow(read, 'blocked_senders', { workspaceId: read.workspaceId, sender })) return true;
+  return false;
 }
 
 export async function listBlocked(read: Read, page: PageQuery): Promise<Page<BlockedSender>> {

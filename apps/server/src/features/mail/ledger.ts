@@ -6,6 +6,7 @@ import type { Page, PageQuery } from '@desk/core/model/page';
 import { found } from '@desk/core/model/refusal';
 import { lineOf } from '@desk/core/rules/imported-contact';
 import { pageFrom, readCursor, rowsFor } from '../../db/paging';
+import { findRow, insertRow } from '../../db/rows';
 import type { Schema } from '../../db/schema';
 import type { Read, Write } from '../../desk/desk';
 import type { MailFacts } from './reading/parse-mail';
@@ -26,20 +27,17 @@ export async function addToLedger(
   write: Write,
   { id, hash, size, facts, receipt }: LedgerEntry,
 ): Promise<void> {
-  await write.db
-    .insertInto('received_mails')
-    .values({
-      ...columnsOf(receipt),
-      id,
-      workspaceId: write.workspaceId,
-      fingerprint: facts.fingerprint,
-      fileHash: hash,
-      size: Math.min(size, largestInteger),
-      receivedAt: write.now,
-      sender: facts.from?.address ?? '',
-      subject: lineOf(facts.subject, 200),
-    })
-    .execute();
+  await insertRow(write, 'received_mails', {
+    ...columnsOf(receipt),
+    id,
+    workspaceId: write.workspaceId,
+    fingerprint: facts.fingerprint,
+    fileHash: hash,
+    size: Math.min(size, largestInteger),
+    receivedAt: write.now,
+    sender: facts.from?.address ?? '',
+    subject: lineOf(facts.subject, 200),
+  });
   write.announce({ topic: 'ledger' });
 }
 
@@ -49,7 +47,7 @@ export async function amendLedger(write: Write, id: string, receipt: Receipt): P
 }
 
 export function findByFingerprint(read: Read, fingerprint: string): Promise<LedgerRow | undefined> {
-  return ledgerOf(read).where('fingerprint', '=', fingerprint).executeTakeFirst();
+  return findRow(read, 'received_mails', { workspaceId: read.workspaceId, fingerprint });
 }
 
 export async function loadLedgerRow(read: Read, id: string): Promise<LedgerRow> {

@@ -9,7 +9,6 @@ import {
 import { useAppIsInFront } from '../../data/cache';
 import { change } from '../../data/change';
 import { goBack, replace } from '../../navigation/navigate';
-import { newId } from '../../platform/ids';
 import { editedPart, useForm, type Form } from '../../ui/use-form';
 import { articlePlace, editArticlePlace, newArticlePlace } from './places';
 import { topics } from './queries';

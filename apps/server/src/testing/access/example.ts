@@ -41,7 +41,9 @@ function fill(shape: Shape, field: string, filling: Filling): unknown {
   if (shape.type === 'integer' || shape.type === 'number') return Math.max(shape.minimum ?? 1, 1);
   if (shape.type === 'array') return [fill(shape.items as Shape, field, filling)];
   if (shape.type !== 'object') return textFor(field, shape, filling);
-  const wanted = [...(shape.required ?? []), ...(filling.also ?? [])];
+  // A bulk change must change something, which its shape does not say.
+  const least = field === 'changes' ? ['priority'] : (shape.required ?? []);
+  const wanted = [...least, ...(filling.also ?? [])];
   return Object.fromEntries(
     Object.entries(shape.properties ?? {})
       .filter(([name]) => wanted.includes(name))
